@@ -8,6 +8,7 @@ import {
 } from "../domain/category/category";
 import { AppError, requireRecord } from "../domain/errors";
 import { createTextKey } from "../domain/text/text";
+import { i18n } from "../i18n/i18n";
 import { listCategories, upsertCategories } from "../repositories/categoryRepository";
 import type { AppServices } from "./appServices";
 import { commitChange } from "./commitChange";

@@ -4,6 +4,7 @@ import Papa from "papaparse";
 import { toLocalDate } from "../domain/date/localDate";
 import { formatPlainAmount } from "../domain/money/money";
 import { getCurrency } from "../domain/settings/settings";
+import { i18n } from "../i18n/i18n";
 import { listCategories } from "../repositories/categoryRepository";
 import { listExpenses } from "../repositories/expenseRepository";
 import { listIdols } from "../repositories/idolRepository";

@@ -3,6 +3,7 @@ import { v4 as createUuid } from "uuid";
 
 import { type DraftTarget, getDraftKey } from "../domain/draft/draft";
 import type { Photo } from "../domain/photo/photo";
+import type { StorageServices } from "../platform/deviceServices";
 import {
   deleteUnusedPhotoRows,
   listUnknownFileNames,
@@ -16,6 +17,19 @@ export function createPhotoPath(): string {
   return `${createUuid()}.jpg`;
 }
 
+export async function measurePhoto(
+  services: StorageServices,
+  path: string,
+  bytes: Uint8Array,
+): Promise<Photo> {
+  return {
+    path,
+    size: bytes.length,
+    crc32: CRC32.buf(bytes) >>> 0,
+    sha256: await services.computeSha256(bytes),
+  };
+}
+
 /**
  * Copies the image at `uri` into the photo directory and returns its path. The saved draft of
  * `target` keeps the photo until the form is saved or discarded.
@@ -27,12 +41,7 @@ export function importPhoto(
 ): Promise<string> {
   return services.photoQueue.runExclusive(async () => {
     const bytes = await services.images.encodeJpeg(uri);
-    const photo: Photo = {
-      path: createPhotoPath(),
-      size: bytes.length,
-      crc32: CRC32.buf(bytes) >>> 0,
-      sha256: await services.computeSha256(bytes),
-    };
+    const photo = await measurePhoto(services, createPhotoPath(), bytes);
     try {
       await services.photoDirectory.writeFile(photo.path, bytes);
       await upsertPhotos(services.database, [photo], getDraftKey(target));

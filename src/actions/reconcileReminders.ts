@@ -15,6 +15,7 @@ import {
   type Reminder,
   type ReminderSources,
 } from "../domain/reminder/reminderPlan";
+import { formatReminderBody } from "../i18n/formatReminderBody";
 import type { LocalNotification } from "../platform/notificationScheduler";
 import {
   listAnniversariesWithReminders,

@@ -57,7 +57,7 @@ export async function writeSnapshot(
     upsertRecords: (executor: SqlExecutor, batch: T[]) => Promise<void>,
   ): Promise<void> {
     return forEachBatch(records, task, async (batch) => {
-      task.reportProgress({ stage: "writing", completedCount, totalCount });
+      task.reportProgress({ stage: "records", completedCount, totalCount });
       await upsertRecords(transaction, batch);
       completedCount += batch.length;
     });

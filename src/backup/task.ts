@@ -2,7 +2,7 @@ import { createTimeSlicer } from "../actions/timeSlicer";
 import { AppError } from "../domain/errors";
 
 export type BackupProgress = {
-  stage: "reading" | "photos" | "writing";
+  stage: "photos" | "records";
   completedCount: number;
   totalCount: number;
 };

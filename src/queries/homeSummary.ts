@@ -15,6 +15,7 @@ import {
   listUnsettledTickets,
 } from "../repositories/diaryEntryRepository";
 import { findLatestDraft } from "../repositories/draftRepository";
+import { hasAnyRecords } from "../repositories/idolLinkRepository";
 import { listMerchItems } from "../repositories/merchRepository";
 import { loadMonthSummary, type MonthSummary } from "./monthSummary";
 
@@ -32,6 +33,8 @@ export type HomeSummary = {
   latestEntry: DiaryEntrySummary | null;
   entryOnThisDay: DiaryEntrySummary | null;
   draft: Draft | null;
+  /** No anniversary, merch, expense or diary entry exists. */
+  isEmpty: boolean;
 };
 
 export async function loadHomeSummary(
@@ -58,5 +61,6 @@ export async function loadHomeSummary(
     latestEntry: await findLatestEntry(executor, today),
     entryOnThisDay: await findEntryOnThisDay(executor, today),
     draft: await findLatestDraft(executor),
+    isEmpty: !(await hasAnyRecords(executor)),
   };
 }

@@ -2,10 +2,12 @@ import type { SqlExecutor } from "../db/database";
 import {
   createLocalMonth,
   type DateRange,
+  getEarlierDate,
   getYearRange,
   type LocalDate,
   MONTH_NUMBERS,
 } from "../domain/date/localDate";
+import type { IdolTotal, MonthTotal } from "../domain/expense/statistics";
 import { type CategoryShare, getCategoryShares, sumAmounts } from "../domain/expense/statistics";
 import type { IdolFilter } from "../domain/idol/idolFilter";
 import {
@@ -13,8 +15,6 @@ import {
   listCoverPhotoPaths,
 } from "../repositories/diaryStatisticsRepository";
 import {
-  type IdolTotal,
-  type MonthTotal,
   sumExpensesByCategory,
   sumExpensesByIdol,
   sumExpensesByMonth,
@@ -58,7 +58,7 @@ export async function loadYearReview(
 ): Promise<YearReview> {
   const dateRange = getYearRange(year);
   // A plan counts only once its date has come.
-  const elapsedRange = { ...dateRange, end: today < dateRange.end ? today : dateRange.end };
+  const elapsedRange = { ...dateRange, end: getEarlierDate(today, dateRange.end) };
   const categoryTotals = await sumExpensesByCategory(executor, { idol, dateRange });
   const spentMonths = await sumExpensesByMonth(executor, { idol, dateRange });
   return {

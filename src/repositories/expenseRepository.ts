@@ -12,7 +12,7 @@ import {
   type Page,
   upsertRows,
 } from "../db/statements";
-import type { DateRange } from "../domain/date/localDate";
+import type { DateRange, LocalDate } from "../domain/date/localDate";
 import type { Expense } from "../domain/expense/expense";
 import { ALL_IDOLS, type IdolFilter } from "../domain/idol/idolFilter";
 import { createSearchText, getSearchTerms } from "../domain/text/searchText";
@@ -63,6 +63,10 @@ export function listAllExpenses(executor: SqlExecutor, page: Page): Promise<Expe
 
 export function listDiaryEntryExpenses(executor: SqlExecutor, entryId: string): Promise<Expense[]> {
   return selectExpenses(executor, sql`WHERE diaryEntryId = ${entryId} ORDER BY date, rowid`);
+}
+
+export function listExpensesOn(executor: SqlExecutor, date: LocalDate): Promise<Expense[]> {
+  return selectExpenses(executor, sql`WHERE date = ${date} ORDER BY rowid`);
 }
 
 export async function findExpense(executor: SqlExecutor, id: string): Promise<Expense | null> {

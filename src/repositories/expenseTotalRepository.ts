@@ -2,12 +2,8 @@ import sql from "sql-template-tag";
 
 import type { SqlExecutor } from "../db/database";
 import { getNumber } from "../db/statements";
-import type { LocalMonth } from "../domain/date/localDate";
-import type { CategoryTotal } from "../domain/expense/statistics";
+import type { CategoryTotal, IdolTotal, MonthTotal } from "../domain/expense/statistics";
 import { type ExpenseFilter, matchExpenseFilter } from "./expenseRepository";
-
-export type MonthTotal = { month: LocalMonth; amount: number };
-export type IdolTotal = { idolId: string | null; amount: number };
 
 export function sumExpenses(executor: SqlExecutor, filter: ExpenseFilter): Promise<number> {
   return getNumber(

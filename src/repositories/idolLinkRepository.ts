@@ -3,11 +3,7 @@ import sql, { raw } from "sql-template-tag";
 import type { SqlExecutor } from "../db/database";
 import { getNumber, matchIdol } from "../db/statements";
 import type { IdolFilter } from "../domain/idol/idolFilter";
-
-/** The tables whose rows can belong to an idol. */
-const IDOL_LINKED_TABLES = ["expenses", "merchItems", "diaryEntries", "anniversaries"] as const;
-
-export type IdolLinkedTable = (typeof IDOL_LINKED_TABLES)[number];
+import { ALL_IDOLS, IDOL_LINKED_TABLES, type IdolLinkedTable } from "../domain/idol/idolFilter";
 
 export async function countLinkedRecords(executor: SqlExecutor, idolId: string): Promise<number> {
   let recordCount = 0;
@@ -33,4 +29,11 @@ export async function hasRecords(
 ): Promise<boolean> {
   const statement = sql`SELECT EXISTS (SELECT 1 FROM ${raw(table)} WHERE ${matchIdol(filter)})`;
   return (await getNumber(executor, statement)) === 1;
+}
+
+export async function hasAnyRecords(executor: SqlExecutor): Promise<boolean> {
+  for (const table of IDOL_LINKED_TABLES) {
+    if (await hasRecords(executor, table, ALL_IDOLS)) return true;
+  }
+  return false;
 }

@@ -96,3 +96,7 @@ export function listCalendarWeeks(month: LocalMonth): LocalDate[][] {
   }
   return weeks;
 }
+
+export function getEarlierDate(first: LocalDate, second: LocalDate): LocalDate {
+  return getDayDifference(first, second) < 0 ? first : second;
+}

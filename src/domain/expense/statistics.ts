@@ -1,3 +1,7 @@
+import type { LocalMonth } from "../date/localDate";
+
+export type MonthTotal = { month: LocalMonth; amount: number };
+export type IdolTotal = { idolId: string | null; amount: number };
 export type CategoryTotal = { categoryId: string; amount: number; count: number };
 /** `permille` is the percentage in tenths, so 46.1% is 461. */
 export type CategoryShare = CategoryTotal & { permille: number };

@@ -8,3 +8,13 @@ export type IdolFilter = string;
 export function getFilterIdolId(filter: IdolFilter): string | null {
   return filter === ALL_IDOLS || filter === UNASSIGNED ? null : filter;
 }
+
+/** The tables whose records can belong to an idol. */
+export const IDOL_LINKED_TABLES = [
+  "expenses",
+  "merchItems",
+  "diaryEntries",
+  "anniversaries",
+] as const;
+
+export type IdolLinkedTable = (typeof IDOL_LINKED_TABLES)[number];

@@ -4,7 +4,11 @@ import DateTimePicker, { DateTimePickerAndroid } from "@react-native-community/d
 import { useTranslation } from "react-i18next";
 import { Platform, View } from "react-native";
 
+import { Button } from "../../components/common/Button";
+import { Sheet } from "../../components/common/Sheet";
 import { MIN_DATE, toInstant, toLocalDate } from "../../domain/date/localDate";
+import { useLanguage } from "../../hooks/useLanguage";
+import { usePalette } from "../../theme/ThemeScope";
 import type { DatePickerProps } from "../deviceServices";
 
 function AndroidDatePicker({ value, maximumDate, onSelect, onCancel }: DatePickerProps): null {

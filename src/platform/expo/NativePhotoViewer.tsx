@@ -3,6 +3,7 @@ import type { ReactElement } from "react";
 import { StatusBar } from "expo-status-bar";
 import ImageViewing from "react-native-image-viewing";
 
+import { PhotoViewerHeader } from "../../components/common/PhotoViewerHeader";
 import type { PhotoViewerProps } from "../deviceServices";
 
 export function NativePhotoViewer({ uris, initialIndex, onClose }: PhotoViewerProps): ReactElement {

@@ -3,6 +3,7 @@ import { Platform } from "react-native";
 import { z } from "zod";
 
 import { reminderTargetSchema } from "../../domain/reminder/reminderPlan";
+import { i18n } from "../../i18n/i18n";
 import type {
   LocalNotification,
   NotificationPermission,

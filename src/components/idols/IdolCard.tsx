@@ -1,0 +1,58 @@
+import type { ReactElement } from "react";
+
+import StarIcon from "lucide-react-native/icons/star";
+import { useTranslation } from "react-i18next";
+import { Pressable, View } from "react-native";
+
+import { countFanDays, type Idol } from "../../domain/idol/idol";
+import { formatInteger } from "../../domain/money/money";
+import { useToday } from "../../hooks/useToday";
+import { joinDetails } from "../../i18n/joinDetails";
+import { useStackNavigation } from "../../navigation/routes";
+import { usePalette } from "../../theme/ThemeScope";
+import { Badge } from "../common/Badge";
+import { Card } from "../common/Card";
+import { Text } from "../common/Text";
+import { IdolPicture } from "./IdolPicture";
+
+export function IdolCard({ idol }: { idol: Idol }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useStackNavigation();
+  const { primary, outline } = usePalette(idol.color);
+  const fanDayCount = countFanDays(idol.fanSince, useToday());
+  const details = joinDetails(
+    idol.genre,
+    fanDayCount !== null && t("idol.dayNumber", { days: formatInteger(fanDayCount) }),
+  );
+  return (
+    <Pressable
+      role="button"
+      aria-label={joinDetails(idol.name, idol.isMain && t("idol.main"), details)}
+      onPress={() => navigation.navigate("IdolDetail", { id: idol.id })}
+      className="grow p-1.5 active:opacity-80"
+    >
+      <Card className="grow">
+        <View className="aspect-[10/11] items-start p-2.5">
+          <IdolPicture idol={idol} initialSize={68} />
+          {idol.isMain && (
+            <Badge variant="primary" icon={StarIcon} isIconFilled label={t("idol.main")} />
+          )}
+        </View>
+        <View className="px-3 py-2.5">
+          <View className="flex-row items-center gap-2">
+            <View
+              className="size-3.5 rounded-full border"
+              style={{ backgroundColor: primary, borderColor: outline }}
+            />
+            <Text variant="heading" numberOfLines={1} className="flex-1">
+              {idol.name}
+            </Text>
+          </View>
+          <Text variant="small" tone="muted" numberOfLines={1} className="min-h-[18px]">
+            {details}
+          </Text>
+        </View>
+      </Card>
+    </Pressable>
+  );
+}

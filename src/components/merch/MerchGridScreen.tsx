@@ -1,0 +1,108 @@
+import { type ReactElement, useState } from "react";
+
+import ArrowUpDownIcon from "lucide-react-native/icons/arrow-up-down";
+import SearchIcon from "lucide-react-native/icons/search";
+import XIcon from "lucide-react-native/icons/x";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { EMPTY_MERCH_FILTER, MERCH_SORT_ORDERS } from "../../domain/merch/merchFilter";
+import type { MerchItem } from "../../domain/merch/merchItem";
+import { useScreenSize } from "../../hooks/useScreenSize";
+import { getFilteredFormParams, useStackNavigation } from "../../navigation/routes";
+import { AddButton } from "../common/AddButton";
+import { NoMatches } from "../common/EmptyState";
+import { IconButton } from "../common/IconButton";
+import { MenuSheet } from "../common/MenuSheet";
+import { PagedList } from "../common/PagedList";
+import { TabScreen } from "../common/Screen";
+import { SearchField } from "../common/SearchField";
+import { FirstRecordState } from "../records/FirstRecordState";
+import { MerchFilters } from "./MerchFilters";
+import { MerchTile } from "./MerchTile";
+import { useMerchGrid } from "./useMerchGrid";
+
+export function MerchGridScreen(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useStackNavigation();
+  const { filter, isFiltered, changeFilter, sortOrder, setSortOrder, merchItems } = useMerchGrid();
+  const { width, fontScale } = useScreenSize();
+  const [isSearchOpen, setIsSearchOpen] = useState(false);
+  const [isSortSheetOpen, setIsSortSheetOpen] = useState(false);
+  const isFirstUse = merchItems.items?.length === 0 && !isFiltered;
+
+  function toggleSearch(): void {
+    setIsSearchOpen(!isSearchOpen);
+    changeFilter({ query: "" });
+  }
+
+  const actions = (
+    <>
+      <IconButton
+        variant="outlined"
+        icon={isSearchOpen ? XIcon : SearchIcon}
+        label={t(isSearchOpen ? "common.close" : "common.search")}
+        onPress={toggleSearch}
+      />
+      <IconButton
+        variant="outlined"
+        icon={ArrowUpDownIcon}
+        label={t("merch.sort")}
+        onPress={() => setIsSortSheetOpen(true)}
+      />
+    </>
+  );
+
+  return (
+    <TabScreen title={t("tabs.Merch")} actions={!isFirstUse && actions}>
+      {isSearchOpen && !isFirstUse && (
+        <View className="px-4 pb-1">
+          <SearchField
+            label={t("merch.search")}
+            value={filter.query}
+            onChange={(query) => changeFilter({ query })}
+            autoFocus
+          />
+        </View>
+      )}
+      {!isFirstUse && <MerchFilters filter={filter} onChange={changeFilter} />}
+      <PagedList
+        {...merchItems}
+        numColumns={width / fontScale >= 300 ? 3 : 2}
+        scrollResetKey={JSON.stringify([filter, sortOrder])}
+        keyExtractor={(item) => item.id}
+        renderItem={renderTile}
+        contentContainerStyle={{ paddingHorizontal: 11 }}
+        ListEmptyComponent={
+          isFiltered ? (
+            <NoMatches onClear={() => changeFilter(EMPTY_MERCH_FILTER)} />
+          ) : (
+            <FirstRecordState kind="merch" />
+          )
+        }
+      />
+      <AddButton
+        label={t("records.add.merch")}
+        onPress={() => navigation.navigate("MerchForm", getFilteredFormParams(filter.idol))}
+      />
+      <MenuSheet
+        isVisible={isSortSheetOpen}
+        title={t("merch.sort")}
+        items={MERCH_SORT_ORDERS.map((order) => ({
+          label: t(`merch.sortOrders.${order}`),
+          isSelected: order === sortOrder,
+          onSelect: () => setSortOrder(order),
+        }))}
+        onClose={() => setIsSortSheetOpen(false)}
+      />
+    </TabScreen>
+  );
+}
+
+function renderTile({ item }: { item: MerchItem }): ReactElement {
+  return (
+    <View className="px-[5px] pb-3">
+      <MerchTile item={item} />
+    </View>
+  );
+}

@@ -1,0 +1,49 @@
+import type { ReactElement } from "react";
+
+import { useTranslation } from "react-i18next";
+import { Pressable, View } from "react-native";
+
+import { getDayDifference } from "../../domain/date/localDate";
+import type { MerchItem } from "../../domain/merch/merchItem";
+import { useFormatters } from "../../hooks/useFormatters";
+import { useToday } from "../../hooks/useToday";
+import { joinDetails } from "../../i18n/joinDetails";
+import { useStackNavigation } from "../../navigation/routes";
+import { Badge } from "../common/Badge";
+import { Text } from "../common/Text";
+import { formatQuantity, MerchPicture } from "./MerchPicture";
+
+export function MerchTile({ item }: { item: MerchItem }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useStackNavigation();
+  const { formatMoney } = useFormatters();
+  const today = useToday();
+  const quantity = formatQuantity(item);
+  const status = item.status === "owned" ? null : t(`merch.statuses.${item.status}`);
+  const price = item.price === null ? null : formatMoney(item.price);
+  const dayCount = item.expectedDate === null ? -1 : getDayDifference(item.expectedDate, today);
+  const countdown = dayCount === 0 ? t("common.today") : `D-${dayCount}`;
+
+  return (
+    <Pressable
+      role="button"
+      aria-label={joinDetails(item.name, quantity, status, price)}
+      onPress={() => navigation.navigate("MerchDetail", { id: item.id })}
+      className="active:opacity-70"
+    >
+      <View className="mb-1.5 aspect-square items-start gap-1 overflow-hidden rounded-card bg-fill p-1.5">
+        <MerchPicture item={item} iconSize={36} />
+        {status !== null && <Badge variant="onPhoto" label={status} />}
+        {dayCount >= 0 && <Badge variant="onPhoto" label={countdown} />}
+        {quantity !== null && <Badge variant="onPhoto" label={quantity} />}
+      </View>
+      {/* The middle is cut, because numbered items differ only at the end. */}
+      <Text variant="small" weight="semibold" numberOfLines={1} ellipsizeMode="middle">
+        {item.name}
+      </Text>
+      <Text variant="small" tone="muted" numberOfLines={1}>
+        {price ?? t(`merch.types.${item.type}`)}
+      </Text>
+    </Pressable>
+  );
+}

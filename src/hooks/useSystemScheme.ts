@@ -1,0 +1,7 @@
+import { useColorScheme } from "react-native";
+
+import type { ColorScheme } from "../theme/palette";
+
+export function useSystemScheme(): ColorScheme {
+  return useColorScheme() === "dark" ? "dark" : "light";
+}
