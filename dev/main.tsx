@@ -1,6 +1,7 @@
 import { App } from "../src/App";
 import { loadSample } from "./sample/loadSample";
 import { createPreviewServices } from "./standIns/previewServices";
+import { applyScenario } from "./standIns/scenarios";
 import "@expo/metro-runtime";
 
 import { registerRootComponent } from "expo";
@@ -14,7 +15,8 @@ async function startPreview(): Promise<void> {
     arePermissionsDenied: parameters.get("permissions") === "denied",
   });
   if (sampleName !== null) await loadSample(services, sampleName, parameters.get("color"));
-  registerRootComponent(() => <App services={services} />);
+  const device = applyScenario(services, parameters.get("scenario"));
+  registerRootComponent(() => <App services={device} />);
 }
 
 startPreview().catch((error) => {

@@ -74,6 +74,20 @@ const restoreSummary: Scene = async (driver) => {
   await driver.find("button", t("backup.replace")).waitFor();
 };
 
+const interruptedEntry: Scene = async (driver) => {
+  await pressStarting("records.emptyTitle.diaryEntry")(driver);
+  await fill("common.title", "Spring Tour")(driver);
+  await driver.page.waitForTimeout(1000);
+  await driver.open();
+};
+
+const openScenario =
+  (scenario: string, buttonKey: ParseKeys): Scene =>
+  async ({ page, find, t }) => {
+    await page.goto(`/?scenario=${scenario}`);
+    await find("button", t(buttonKey)).waitFor();
+  };
+
 /** The scenes that need sample data. */
 export const SAMPLE_SCENES: Record<string, Scene> = {
   home: sequence(),
@@ -143,6 +157,11 @@ export const SAMPLE_SCENES: Record<string, Scene> = {
   ),
   "category-form": sequence(settings, pressStarting("category.title"), press("category.add")),
   "backup-exported": sequence(settings, (driver) => driver.download(driver.t("backup.export"))),
+  "backup-progress": sequence(
+    ({ open }) => open("?sample=typical&scenario=slow-photos"),
+    settings,
+    press("backup.export"),
+  ),
   "restore-summary": restoreSummary,
   "restore-failed": sequence(settings, (driver) =>
     driver.upload(driver.t("backup.restore"), getSamplePhotoPath("aoi-badge")),
@@ -182,4 +201,8 @@ export const EMPTY_SCENES: Record<string, Scene> = {
     press("common.save"),
   ),
   "diary-form": pressStarting("records.emptyTitle.diaryEntry"),
+  "home-draft": interruptedEntry,
+  "diary-form-draft": sequence(interruptedEntry, pressStarting("home.draftTitle")),
+  "deleted-record": openScenario("deleted-record", "common.goBack"),
+  "failed-start": openScenario("failed-start", "common.retry"),
 };

@@ -75,7 +75,8 @@ function enlargeText(page: Page): Promise<void> {
   return page.evaluate(() => {
     for (const { style } of document.querySelectorAll<HTMLElement>("[style*=font-size]")) {
       const fontSize = Number.parseFloat(style.fontSize);
-      const scale = fontSize >= 13 && fontSize <= 16 ? 2 : 1.4;
+      if (fontSize > 40) continue;
+      const scale = fontSize >= 13 && fontSize <= 16 ? 2 : 1.3;
       style.fontSize = `${fontSize * scale}px`;
       if (style.lineHeight) style.lineHeight = `${Number.parseFloat(style.lineHeight) * scale}px`;
     }

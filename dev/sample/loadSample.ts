@@ -27,6 +27,9 @@ const PHOTO_PATHS = PHOTO_OWNERS.flatMap((owner) =>
   PHOTO_SUBJECTS.map((subject) => `${owner}-${subject}.jpg`),
 );
 
+/** The longest sample also shows the placeholder of a missing file. */
+const MISSING_PHOTO_PATH = "momo-trading-card.jpg";
+
 async function copySamplePhoto(services: AppServices, path: string): Promise<Photo> {
   const bytes = await fetchBytes(`sample-photos/${path}`);
   await services.photoDirectory.writeFile(path, bytes);
@@ -70,4 +73,5 @@ export async function loadSample(
       })) ?? [],
     photos: await Promise.all(PHOTO_PATHS.map((path) => copySamplePhoto(services, path))),
   });
+  if (name === "longest") await services.photoDirectory.deleteFile(MISSING_PHOTO_PATH);
 }

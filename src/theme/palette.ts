@@ -50,6 +50,9 @@ export type Palette = (typeof NEUTRALS)[ColorScheme] & {
 const WHITE = "#FFFFFF";
 const BLACK = "#000000";
 const MIN_TEXT_CONTRAST = 4.5;
+/** Grey text at 4.5 looks disabled, so the accent of white, black and grey goes further. */
+const MIN_GREY_ACCENT_CONTRAST = 10;
+const MAX_GREY_CHANNEL_SPREAD = 16;
 const MIN_FILL_CONTRAST = 1.5;
 const TINT_RATIOS = { light: 0.13, dark: 0.22 };
 
@@ -64,11 +67,17 @@ function hasContrast(color: string, backgrounds: string[], minimum: number): boo
   return backgrounds.every((background) => colord(color).contrast(background) >= minimum);
 }
 
+function isGrey(color: string): boolean {
+  const { r, g, b } = colord(color).toRgb();
+  return Math.max(r, g, b) - Math.min(r, g, b) <= MAX_GREY_CHANNEL_SPREAD;
+}
+
 /** Moves `color` in lightness, away from `backgrounds`, until text in it is legible on them all. */
 function findAccent(color: string, backgrounds: string[], scheme: ColorScheme): string {
   const step = scheme === "light" ? -0.02 : 0.02;
+  const minimum = isGrey(color) ? MIN_GREY_ACCENT_CONTRAST : MIN_TEXT_CONTRAST;
   let accent = color;
-  for (let stepCount = 1; !hasContrast(accent, backgrounds, MIN_TEXT_CONTRAST); stepCount++) {
+  for (let stepCount = 1; !hasContrast(accent, backgrounds, minimum); stepCount++) {
     accent = colord(color)
       .lighten(step * stepCount)
       .toHex();
@@ -79,7 +88,8 @@ function findAccent(color: string, backgrounds: string[], scheme: ColorScheme): 
 function createPalette(primary: string, scheme: ColorScheme): Palette {
   const neutrals = NEUTRALS[scheme];
   const { background, surface, fill, muted } = neutrals;
-  const tint = mixColors(surface, primary, TINT_RATIOS[scheme]);
+  // White on white, and black on black, would give no tint.
+  const tint = mixColors(surface, isGrey(primary) ? muted : primary, TINT_RATIOS[scheme]);
   const isWhiteLegible = hasContrast(WHITE, [primary], MIN_TEXT_CONTRAST);
   return {
     ...neutrals,

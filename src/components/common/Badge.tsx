@@ -34,6 +34,7 @@ export function Badge({ label, variant = "tint", icon, isIconFilled }: BadgeProp
         variant={variant === "onPhoto" ? "caption" : "small"}
         weight="semibold"
         tone={tone}
+        numberOfLines={variant === "onPhoto" ? 1 : undefined}
         className="shrink"
       >
         {label}

@@ -35,7 +35,7 @@ export function Chip({
         playHaptic("selection");
         onPress();
       }}
-      className="min-h-11 min-w-11 max-w-[240px] justify-center active:opacity-60"
+      className="min-h-11 min-w-11 max-w-[200px] justify-center active:opacity-60"
     >
       <View
         className={`min-h-9 flex-row items-center gap-1.5 rounded-full border pr-3.5 ${leading ? "pl-1.5" : "pl-3.5"} ${isSelected ? "border-accent bg-tint" : "border-line bg-surface"}`}

@@ -15,7 +15,9 @@ export function Icon({
   isFilled = false,
 }: IconProps): ReactElement {
   const color = getToneColor(usePalette(), tone);
-  return <Glyph size={size} color={color} fill={isFilled ? color : "none"} />;
+  return (
+    <Glyph size={size} color={color} fill={isFilled ? color : "none"} style={{ flexShrink: 0 }} />
+  );
 }
 
 type IconTileProps = { icon: LucideIcon; color?: string; size?: number };

@@ -39,7 +39,7 @@ export function Row({
           {title}
         </Text>
         {subtitle ? (
-          <Text variant="small" tone="muted" numberOfLines={2}>
+          <Text variant="small" tone="muted" numberOfLines={3}>
             {subtitle}
           </Text>
         ) : null}

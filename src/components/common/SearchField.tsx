@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 
-import CircleXIcon from "lucide-react-native/icons/circle-x";
 import SearchIcon from "lucide-react-native/icons/search";
+import XIcon from "lucide-react-native/icons/x";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
@@ -32,7 +32,7 @@ export function SearchField({ label, value, onChange, autoFocus }: SearchFieldPr
         className="min-h-11 min-w-0 flex-1 py-2"
       />
       {value !== "" && (
-        <IconButton icon={CircleXIcon} label={t("search.clear")} onPress={() => onChange("")} />
+        <IconButton icon={XIcon} label={t("search.clear")} onPress={() => onChange("")} />
       )}
     </View>
   );

@@ -38,7 +38,7 @@ export function SegmentedControl<Value extends string | number | null>({
             className="min-h-11 min-w-11 grow p-[3px] active:opacity-60"
           >
             <View
-              className={`grow items-center justify-center rounded-[10px] border px-1.5 py-1 ${isSelected ? `border-line ${selectedClassName}` : "border-transparent"}`}
+              className={`grow items-center justify-center rounded-[10px] border px-0.5 py-1 ${isSelected ? `border-line ${selectedClassName}` : "border-transparent"}`}
               style={isSelected ? CARD_SHADOW : undefined}
             >
               <Text variant="label" weight="semibold" tone={isSelected ? "text" : "muted"}>

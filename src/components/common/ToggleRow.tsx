@@ -5,6 +5,7 @@ import { Pressable, View } from "react-native";
 import Animated, { useAnimatedStyle, withTiming } from "react-native-reanimated";
 
 import { useServices } from "../../hooks/useServices";
+import { mixColors } from "../../theme/palette";
 import { usePalette } from "../../theme/ThemeScope";
 import { Icon } from "./Icon";
 import { Text } from "./Text";
@@ -17,10 +18,17 @@ function Switch({ isOn }: { isOn: boolean }): ReactElement {
     transform: [{ translateX: withTiming(isOn ? THUMB_TRAVEL : 0, { duration: 140 }) }],
   }));
   // A white thumb would vanish on a white or pale track.
-  const onColor = palette.outline === palette.primary ? "#FFFFFF" : palette.onPrimary;
+  const thumbColor = isOn && palette.outline !== palette.primary ? palette.onPrimary : "#FFFFFF";
+  const trackStyle = isOn
+    ? { backgroundColor: palette.primary, borderColor: palette.outline }
+    : {
+        backgroundColor: mixColors(palette.surface, palette.muted, 0.45),
+        borderColor: "transparent",
+      };
   return (
     <View
-      className={`h-[30px] w-[50px] justify-center rounded-full border px-0.5 ${isOn ? "border-outline bg-primary" : "border-line bg-fill"}`}
+      className="h-[30px] w-[50px] justify-center rounded-full border px-0.5"
+      style={trackStyle}
     >
       <Animated.View
         style={[
@@ -28,7 +36,7 @@ function Switch({ isOn }: { isOn: boolean }): ReactElement {
             width: 24,
             height: 24,
             borderRadius: 12,
-            backgroundColor: isOn ? onColor : palette.muted,
+            backgroundColor: thumbColor,
           },
           thumbStyle,
         ]}

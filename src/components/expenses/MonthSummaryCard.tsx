@@ -23,7 +23,7 @@ function MonthTotals({ summary }: { summary: MonthSummary }): ReactElement {
   const { formatMoney } = useFormatters();
   const isNarrow = useScreenSize().width < 360;
   return (
-    <View className="flex-row items-center gap-4">
+    <View className="flex-row flex-wrap items-center justify-center gap-4">
       <DonutChart shares={summary.shares} size={isNarrow ? 112 : 136}>
         <Text variant="subtitle" isNumeric maxFontSizeMultiplier={1.2}>
           {formatInteger(summary.expenseCount)}
@@ -32,7 +32,7 @@ function MonthTotals({ summary }: { summary: MonthSummary }): ReactElement {
           {t("expense.entries", { count: summary.expenseCount })}
         </Text>
       </DonutChart>
-      <View className="flex-1 items-start gap-0.5">
+      <View className="grow items-start gap-0.5">
         <Text variant="small" tone="muted">
           {t("expense.total")}
         </Text>

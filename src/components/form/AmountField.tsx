@@ -38,29 +38,36 @@ export function LeadingAmountField({
   autoFocus,
 }: AmountFieldProps): ReactElement {
   const { currency } = useReferenceData();
-  const fontSize = value.length > 7 ? 36 : 52;
+  const font = { fontFamily: FONT_FAMILIES.en.bold, fontSize: value.length > 7 ? 36 : 52 };
   return (
     <Field label={label} error={error} hint={hint} isCentered>
-      <View className="flex-row items-center justify-center">
+      <View className="flex-row items-center justify-center overflow-hidden">
         <Text variant="title" tone="muted" isNumeric>
           {currency.symbol}
         </Text>
-        <Input
-          aria-label={label}
-          value={value}
-          onChange={onChange}
-          autoFocus={autoFocus}
-          inputMode={getInputMode(currency)}
-          placeholder="0"
-          allowFontScaling={false}
-          className="h-[72px] shrink py-0 pl-1 pr-0"
-          // An input does not size itself to its text. No Outfit digit is wider than 0.68 em.
-          style={{
-            fontFamily: FONT_FAMILIES.en.bold,
-            fontSize,
-            width: Math.max(1, value.length) * fontSize * 0.68 + 16,
-          }}
-        />
+        <View className="h-[72px] shrink justify-center pl-1 pr-2">
+          {/* An input does not size itself to its text, so this invisible copy does. */}
+          <Text
+            aria-hidden
+            allowFontScaling={false}
+            numberOfLines={1}
+            className="opacity-0"
+            style={font}
+          >
+            {value || "0"}
+          </Text>
+          <Input
+            aria-label={label}
+            value={value}
+            onChange={onChange}
+            autoFocus={autoFocus}
+            inputMode={getInputMode(currency)}
+            placeholder="0"
+            allowFontScaling={false}
+            className="absolute left-0 h-[72px] w-[320px] py-0 pl-1 pr-0"
+            style={font}
+          />
+        </View>
       </View>
     </Field>
   );

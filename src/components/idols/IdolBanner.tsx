@@ -21,7 +21,8 @@ type IdolBannerProps = { idol: Idol; minHeight: number; children: ReactNode };
 export function IdolBanner({ idol, minHeight, children }: IdolBannerProps): ReactElement {
   return (
     <View className="justify-end bg-primary" style={{ minHeight }}>
-      <IdolPicture idol={idol} initialSize={minHeight * 0.3} />
+      {/* The initial is faint, because a long name runs across it. */}
+      <IdolPicture idol={idol} initialSize={minHeight * 0.5} initialOpacity={0.16} />
       <View className="px-4 pb-4 pt-16">
         {idol.photoPath !== null && (
           <LinearGradient

@@ -8,10 +8,14 @@ import { usePalette } from "../../theme/ThemeScope";
 import { PhotoImage } from "../common/PhotoImage";
 import { Text } from "../common/Text";
 
-type IdolPictureProps = { idol: Idol; initialSize: number };
+type IdolPictureProps = { idol: Idol; initialSize: number; initialOpacity?: number };
 
 /** Fills its parent with the idol's photo or, without one, their initial on their colour. */
-export function IdolPicture({ idol, initialSize }: IdolPictureProps): ReactElement {
+export function IdolPicture({
+  idol,
+  initialSize,
+  initialOpacity = 0.75,
+}: IdolPictureProps): ReactElement {
   const { gradient, onPrimary } = usePalette(idol.color);
   const [initial = ""] = idol.name;
   const placeholder = (
@@ -25,7 +29,12 @@ export function IdolPicture({ idol, initialSize }: IdolPictureProps): ReactEleme
       <Text
         weight="bold"
         allowFontScaling={false}
-        style={{ fontSize: initialSize, lineHeight: initialSize * 1.3, color: onPrimary }}
+        style={{
+          fontSize: initialSize,
+          lineHeight: initialSize * 1.3,
+          color: onPrimary,
+          opacity: initialOpacity,
+        }}
       >
         {initial.toUpperCase()}
       </Text>

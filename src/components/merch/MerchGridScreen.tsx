@@ -2,7 +2,7 @@ import { type ReactElement, useState } from "react";
 
 import ArrowUpDownIcon from "lucide-react-native/icons/arrow-up-down";
 import SearchIcon from "lucide-react-native/icons/search";
-import XIcon from "lucide-react-native/icons/x";
+import SearchXIcon from "lucide-react-native/icons/search-x";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
@@ -40,7 +40,7 @@ export function MerchGridScreen(): ReactElement {
     <>
       <IconButton
         variant="outlined"
-        icon={isSearchOpen ? XIcon : SearchIcon}
+        icon={isSearchOpen ? SearchXIcon : SearchIcon}
         label={t(isSearchOpen ? "common.close" : "common.search")}
         onPress={toggleSearch}
       />
@@ -68,7 +68,7 @@ export function MerchGridScreen(): ReactElement {
       {!isFirstUse && <MerchFilters filter={filter} onChange={changeFilter} />}
       <PagedList
         {...merchItems}
-        numColumns={width / fontScale >= 300 ? 3 : 2}
+        numColumns={width / fontScale >= 340 ? 3 : 2}
         scrollResetKey={JSON.stringify([filter, sortOrder])}
         keyExtractor={(item) => item.id}
         renderItem={renderTile}

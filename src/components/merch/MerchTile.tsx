@@ -31,11 +31,15 @@ export function MerchTile({ item }: { item: MerchItem }): ReactElement {
       onPress={() => navigation.navigate("MerchDetail", { id: item.id })}
       className="active:opacity-70"
     >
-      <View className="mb-1.5 aspect-square items-start gap-1 overflow-hidden rounded-card bg-fill p-1.5">
+      <View className="mb-1.5 aspect-square overflow-hidden rounded-card bg-fill p-1.5">
         <MerchPicture item={item} iconSize={36} />
-        {status !== null && <Badge variant="onPhoto" label={status} />}
-        {dayCount >= 0 && <Badge variant="onPhoto" label={countdown} />}
-        {quantity !== null && <Badge variant="onPhoto" label={quantity} />}
+        <View className="flex-1 items-start">
+          {status !== null && <Badge variant="onPhoto" label={status} />}
+        </View>
+        <View className="flex-row gap-1">
+          {dayCount >= 0 && <Badge variant="onPhoto" label={countdown} />}
+          {quantity !== null && <Badge variant="onPhoto" label={quantity} />}
+        </View>
       </View>
       {/* The middle is cut, because numbered items differ only at the end. */}
       <Text variant="small" weight="semibold" numberOfLines={1} ellipsizeMode="middle">

@@ -82,7 +82,7 @@ export function YearReviewScreen({ route }: StackScreenProps<"YearReview">): Rea
         <ScreenScrollView>
           <IdolFilterChips table="expenses" value={idol} onChange={setIdol} />
           <View className="gap-3 px-4">
-            <View className="-mx-2.5 -mb-2">
+            <View className="mt-1 rounded-full border border-line bg-surface">
               <YearSwitcher year={year} onChange={setYear} />
             </View>
             {review === undefined && <LoadingState />}

@@ -1,0 +1,2 @@
+// Metro compiles global.css; Jest renders without class styles.
+module.exports = {};

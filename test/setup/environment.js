@@ -1,0 +1,11 @@
+const ReactNativeEnvironment = require("@react-native/jest-preset/jest/react-native-env");
+
+/** A test's `process.env` is a copy, so only the environment can change the real time zone. */
+module.exports = class TimeZoneEnvironment extends ReactNativeEnvironment {
+  async setup() {
+    await super.setup();
+    this.global.setProcessTimeZone = (timeZone) => {
+      process.env.TZ = timeZone;
+    };
+  }
+};
