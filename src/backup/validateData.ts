@@ -115,9 +115,10 @@ export async function validateData(value: unknown, task: Task): Promise<BackupDa
   const outline = parseValue(dataOutlineSchema, value, DATA_ENTRY_NAME);
 
   async function parseCollection<T>(name: CollectionName, schema: z.ZodType<T>): Promise<T[]> {
+    const compiledSchema = z.compile(schema);
     const records: T[] = [];
     await forEachBatch(outline[name], task, (batch) => {
-      for (const record of batch) records.push(parseValue(schema, record, name));
+      for (const record of batch) records.push(parseValue(compiledSchema, record, name));
     });
     return records;
   }

@@ -10,6 +10,8 @@ type NumberParts = { whole: string; fraction: string };
 const CURRENCY_MARK = "(?:[A-Z]{0,2}[$¥]|[¢£₩€₹₫฿₱₽₺円元원\\\\])";
 const CURRENCY_MARK_PATTERN = new RegExp(`^${CURRENCY_MARK}|${CURRENCY_MARK}$`, "g");
 
+const NON_DECIMAL_DIGIT_PATTERN = /[²³¹\u2070-\u2089\u2460-\u24FF]/g;
+
 /** 1,234,567.89, with a space or apostrophe as the group separator too, and Indian 12,34,567.89. */
 const DECIMAL_POINT_PATTERN =
   /^(\d*|[1-9]\d{0,2}(?:[, ']\d{3})+|[1-9]\d?(?:,\d\d)+,\d{3})(?:\.(\d*))?$/;
@@ -19,7 +21,13 @@ const DECIMAL_COMMA_PATTERN = /^(\d*|[1-9]\d{0,2}(?:[. ']\d{3})+)(?:,(\d*))?$/;
 const BOTH_NOTATIONS_PATTERN = /^[1-9]\d{0,2}[.,]\d{3}$/;
 
 function removeCurrencyMarks(input: string, symbol: string): string {
-  const text = input.normalize("NFKC").replaceAll("、", ",").replaceAll("。", ".").trim();
+  // NFKC would turn superscripts and circled numbers into digits.
+  const text = input
+    .replace(NON_DECIMAL_DIGIT_PATTERN, "?")
+    .normalize("NFKC")
+    .replaceAll("、", ",")
+    .replaceAll("。", ".")
+    .trim();
   const mark = symbol.normalize("NFKC");
   if (text.startsWith(mark)) return text.slice(mark.length).trim();
   if (text.endsWith(mark)) return text.slice(0, -mark.length).trim();
@@ -38,7 +46,10 @@ function splitNumber(text: string): NumberParts | null {
  * three decimals 1,234 could be a decimal comma, and with fewer 1.234 could be a group separator.
  */
 function isAmbiguous(text: string, decimals: number): boolean {
-  return BOTH_NOTATIONS_PATTERN.test(text) && text.includes(decimals === 3 ? "," : ".");
+  if (BOTH_NOTATIONS_PATTERN.test(text)) return text.includes(decimals === 3 ? "," : ".");
+  // 3,0000 and 30,00 are more likely a misplaced group separator than surplus decimal zeros.
+  const commaFraction = /^\d+,(\d*0)$/.exec(text)?.[1] ?? "";
+  return commaFraction.length > decimals;
 }
 
 /** Converts typed or pasted text to minor units, using no fractional arithmetic. */
