@@ -30,7 +30,12 @@ function createProject(platform, testMatch) {
     moduleNameMapper: { "\\.css$": "<rootDir>/test/setup/emptyStylesheet.js" },
     modulePathIgnorePatterns: ["<rootDir>/dist/"],
     setupFilesAfterEnv: ["./test/setup/nativeMocks.tsx", "./test/setup/globalHooks.ts"],
-    fakeTimers: { enableGlobally: true, doNotFake: ["nextTick", "queueMicrotask", "setImmediate"] },
+    fakeTimers: {
+      enableGlobally: true,
+      // Records that a test file builds at import time are dated by this clock.
+      now: Date.parse("2026-03-10T12:00Z"),
+      doNotFake: ["nextTick", "queueMicrotask", "setImmediate"],
+    },
   };
 }
 

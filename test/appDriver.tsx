@@ -103,9 +103,18 @@ export function expectNoText(...texts: Name[]) {
   for (const text of texts) expect(screen.queryAllByText(text)).toHaveLength(0);
 }
 
+/** FlashList recycles cells, so a row's position in the tree is not its position in the list. */
+function getListIndex(element): number {
+  if (element === null) return -1;
+  return element.props.index ?? getListIndex(element.parent);
+}
+
 /** Returns the visible texts that match `pattern`, in reading order. */
 export function listTexts(pattern: RegExp) {
-  return screen.queryAllByText(pattern).map((element) => element.props.children);
+  return screen
+    .queryAllByText(pattern)
+    .sort((first, second) => getListIndex(first) - getListIndex(second))
+    .map((element) => element.props.children);
 }
 
 /** Returns the images on the screen, which are decorative and so have no role or name. */

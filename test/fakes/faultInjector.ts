@@ -1,8 +1,9 @@
-/** Counts device operations, and fails chosen ones. */
+/** Counts device operations, and fails or pauses chosen ones. */
 export function createFaultInjector() {
   let operationCount = 0;
   let shouldFail = (_name: string, _index: number) => false;
   let message = "";
+  let getPause = (_name: string): Promise<unknown> | null => null;
 
   return {
     getOperationCount: () => operationCount,
@@ -11,6 +12,13 @@ export function createFaultInjector() {
       operationCount = 0;
       shouldFail = predicate;
       message = errorMessage;
+    },
+    /** Holds the matching operations until the returned function is called. */
+    pauseWhen(predicate: (name: string) => boolean) {
+      let resume;
+      const pause = new Promise((resolve) => (resume = resolve));
+      getPause = (name) => (predicate(name) ? pause : null);
+      return resume;
     },
     clear() {
       operationCount = 0;
@@ -22,6 +30,7 @@ export function createFaultInjector() {
         const method = target[methodName].bind(target);
         target[methodName] = async (...args) => {
           const name = `${methodName} ${typeof args[0] === "string" ? args[0].trim() : ""}`;
+          await getPause(name);
           if (shouldFail(name, operationCount++)) throw new Error(message);
           return method(...args);
         };

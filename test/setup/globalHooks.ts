@@ -10,12 +10,15 @@ Reflect.deleteProperty(Intl, "Segmenter");
 Reflect.deleteProperty(Intl, "RelativeTimeFormat");
 Reflect.deleteProperty(Array.prototype, "toSorted");
 
+const consoleErrors = [];
+
 beforeEach(() => {
   setTimeZone("Asia/Tokyo");
   setNow("2026-03-10T10:00");
-  jest.spyOn(console, "error").mockClear();
+  // React reports misuse through console.error, so it fails the test unless the test replaces this.
+  jest.spyOn(console, "error").mockImplementation((...args) => void consoleErrors.push(args));
 });
 
 afterEach(() => {
-  expect(console.error).not.toHaveBeenCalled();
+  expect(consoleErrors.splice(0)).toEqual([]);
 });
