@@ -1,6 +1,7 @@
 import { type SampleData, writeSample } from "../dev/sample/writeSample";
 import { type AppServices, startAppServices } from "../src/actions/appServices";
 import { saveDraft } from "../src/actions/draftActions";
+import { deleteTemporaryFiles } from "../src/actions/fileActions";
 import { importPhoto, measurePhoto } from "../src/actions/photoActions";
 import { runLaunchMaintenance } from "../src/actions/runLaunchMaintenance";
 import { remapPhotos } from "../src/backup/format";
@@ -42,6 +43,7 @@ export async function createTestServices(
 export async function restartServices(services: TestServices): Promise<TestServices> {
   services.faults.clear();
   const restarted = await startAppServices(services);
+  await deleteTemporaryFiles(restarted);
   await runLaunchMaintenance(restarted);
   return restarted;
 }

@@ -66,7 +66,9 @@ export function deleteUnusedPhotos(services: AppServices): Promise<void> {
 export function deleteOrphanedPhotoFiles(services: AppServices): Promise<void> {
   return runFollowUp("deleteOrphanedPhotoFiles", () =>
     services.photoQueue.runExclusive(async () => {
-      const fileNames = await services.photoDirectory.listFileNames();
+      const fileNames = (await services.photoDirectory.listFileNames()).filter(
+        (name) => !services.stagedPhotoPaths.has(name),
+      );
       await deleteFiles(
         services.photoDirectory,
         await listUnknownFileNames(services.database, fileNames),

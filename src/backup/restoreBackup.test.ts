@@ -23,6 +23,7 @@ import {
 import { saveCategory, setCategoryArchived } from "../actions/categoryActions";
 import { saveDiaryEntry } from "../actions/diaryActions";
 import { saveIdol } from "../actions/idolActions";
+import { runLaunchMaintenance } from "../actions/runLaunchMaintenance";
 import { listCategories } from "../repositories/categoryRepository";
 import { commitRestore } from "./restoreBackup";
 
@@ -117,6 +118,17 @@ it("does not overwrite a current photo of the same name while staging", async ()
   await stageBytes(services, backup);
 
   expect(services.photoDirectory.files.get("a-idol.jpg")).toEqual(Uint8Array.of(7));
+});
+
+it("keeps the staged photos through a cleanup that runs before the confirmation", async () => {
+  const source = await createTestServices(createSmallSample());
+  const services = await createTestServices();
+  const staged = await stageBytes(services, await exportBytes(source));
+
+  await runLaunchMaintenance(services);
+  await commitRestore(services, staged);
+
+  expect(await readUserData(services)).toEqual(await readUserData(source));
 });
 
 it("keeps the old data when it is cancelled while writing rows", async () => {

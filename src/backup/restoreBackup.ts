@@ -35,6 +35,7 @@ async function stageArchive(
       `photo ${photo.path} does not match SHA-256 ${photo.sha256}`,
     );
     const stagedPath = createPhotoPath();
+    services.stagedPhotoPaths.add(stagedPath);
     await services.photoDirectory.writeFile(stagedPath, bytes);
     stagedPaths.set(photo.path, stagedPath);
     await task.checkpoint();
@@ -50,7 +51,7 @@ async function stageArchive(
 
 /**
  * Validates the temporary file `fileName` completely, stages its photos and deletes the file. The
- * current data is untouched. Follow it with `commitRestore` or `discardRestore`.
+ * current data is untouched. Follow it with `commitRestore` or `endRestore`.
  */
 export async function stageRestore(
   services: AppServices,
@@ -63,7 +64,7 @@ export async function stageRestore(
       return stageArchive(services, file, createTask(options)).finally(() => file.close());
     });
   } catch (error) {
-    await discardRestore(services);
+    await endRestore(services);
     throw error;
   } finally {
     await deleteTemporaryFiles(services);
@@ -82,12 +83,13 @@ export async function commitRestore(
       await upsertSettings(transaction, { lastBackupAt: exportedAt });
     });
   } finally {
-    // The files without rows are the old photos after a commit, and the staged ones otherwise.
-    await deleteOrphanedPhotoFiles(services);
+    await endRestore(services);
   }
   await reconcileReminders(services, { rescheduleAll: true });
 }
 
-export function discardRestore(services: AppServices): Promise<void> {
+/** Deletes the files without rows: the old photos after a commit, and the staged ones otherwise. */
+export function endRestore(services: AppServices): Promise<void> {
+  services.stagedPhotoPaths.clear();
   return deleteOrphanedPhotoFiles(services);
 }

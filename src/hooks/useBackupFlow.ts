@@ -3,7 +3,7 @@ import { useRef, useState } from "react";
 import { exportBackup, markBackupExported } from "../backup/exportBackup";
 import {
   commitRestore,
-  discardRestore,
+  endRestore,
   type StagedRestore,
   stageRestore,
 } from "../backup/restoreBackup";
@@ -87,7 +87,7 @@ export function useBackupFlow(): BackupFlow {
       }),
     dismiss() {
       if (controllerRef.current !== null) return controllerRef.current.abort();
-      if (state.step === "confirming") discardRestore(services);
+      if (state.step === "confirming") endRestore(services);
       setState(IDLE);
     },
   };

@@ -1,5 +1,6 @@
 import { useEffect } from "react";
 
+import { deleteTemporaryFiles } from "../actions/fileActions";
 import { reconcileReminders } from "../actions/reconcileReminders";
 import { runLaunchMaintenance } from "../actions/runLaunchMaintenance";
 import { useAction } from "./useAction";
@@ -11,14 +12,17 @@ const FIRST_PAINT_DELAY_MS = 300;
 
 /** Cleans up after launch, and keeps the scheduled notifications equal to the plan from then on. */
 export function useMaintenance(): void {
-  const { notifications } = useServices();
+  const services = useServices();
+  const { notifications } = services;
   const runMaintenance = useAction(runLaunchMaintenance);
   const reconcile = useAction(reconcileReminders);
 
   useEffect(() => {
+    // This is not delayed, so that it cannot delete a file that the user has just picked or exported.
+    deleteTemporaryFiles(services);
     const timer = setTimeout(runMaintenance, FIRST_PAINT_DELAY_MS);
     return () => clearTimeout(timer);
-  }, [runMaintenance]);
+  }, [services, runMaintenance]);
   useEffect(
     () => notifications.subscribeToDeliveries(() => reconcile()),
     [notifications, reconcile],

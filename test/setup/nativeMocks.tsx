@@ -8,6 +8,11 @@ jest.mock(
   "react-native-safe-area-context",
   () => require("react-native-safe-area-context/jest/mock").default,
 );
+jest.mock("@react-native-community/datetimepicker", () => ({
+  __esModule: true,
+  default: jest.fn(() => null),
+  DateTimePickerAndroid: { open: jest.fn() },
+}));
 jest.mock("expo-font", () => ({ useFonts: () => [true, null] }));
 
 // FlashList's own setup file refers to an export that it no longer has.

@@ -132,10 +132,13 @@ function BackupStep({ flow: { state, dismiss, confirmRestore } }: { flow: Backup
 
 /** One sheet serves every step, so that iOS never has to present during a dismissal. */
 export function BackupSheet({ flow }: { flow: BackupFlow }): ReactElement {
+  const { t } = useTranslation();
   const { step } = flow.state;
   return (
     <Sheet
       isVisible={step !== "idle"}
+      title={t("backup.title")}
+      hasHeader={false}
       isDismissible={step !== "running" && step !== "confirming"}
       onClose={flow.dismiss}
     >

@@ -15,7 +15,9 @@ const SLIDE_DISTANCE = 120;
 
 type SheetProps = {
   isVisible: boolean;
-  title?: string;
+  title: string;
+  /** Without a header, `title` only names the sheet for screen readers. */
+  hasHeader?: boolean;
   /** The backdrop, the close button or Android's back button was pressed. */
   onClose: () => void;
   /** The sheet has left the screen, so another system interface can be presented. */
@@ -27,6 +29,7 @@ type SheetProps = {
 
 function SheetContent({
   title,
+  hasHeader = true,
   onClose,
   isDismissible = true,
   children,
@@ -55,7 +58,7 @@ function SheetContent({
         onAccessibilityEscape={onClose}
         style={[styles.panel, { backgroundColor: surface, marginTop: insets.top + 24 }, panelStyle]}
       >
-        {title !== undefined && (
+        {hasHeader && (
           <View className="flex-row items-center gap-2 pl-5 pr-2 pt-3">
             <Text role="heading" variant="subtitle" className="flex-1">
               {title}
@@ -65,7 +68,7 @@ function SheetContent({
         )}
         <ScrollView bounces={false} keyboardShouldPersistTaps="handled">
           <View
-            className={`gap-3 px-5 ${title === undefined ? "pt-6" : "pt-2"}`}
+            className={`gap-3 px-5 ${hasHeader ? "pt-2" : "pt-6"}`}
             style={{ paddingBottom: insets.bottom + 16 }}
           >
             {children}

@@ -6,6 +6,7 @@ import TrashIcon from "lucide-react-native/icons/trash";
 import { useTranslation } from "react-i18next";
 import { Pressable, View } from "react-native";
 
+import { joinDetails } from "../../i18n/joinDetails";
 import { Badge } from "../common/Badge";
 import { Icon } from "../common/Icon";
 import { type MenuItem, MenuSheet } from "../common/MenuSheet";
@@ -57,7 +58,10 @@ export function PhotoGridField({
           <Pressable
             key={path}
             role="button"
-            aria-label={t("photo.numbered", { index: index + 1 })}
+            aria-label={joinDetails(
+              t("photo.numbered", { index: index + 1 }),
+              marking === "cover" && index === 0 && t("photo.cover"),
+            )}
             disabled={isImporting}
             onPress={() => setMenuPath(path)}
             className="w-1/4 p-1 active:opacity-70"

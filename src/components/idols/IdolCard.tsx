@@ -27,17 +27,11 @@ export function IdolCard({ idol }: { idol: Idol }): ReactElement {
   return (
     <Pressable
       role="button"
-      aria-label={joinDetails(idol.name, idol.isMain && t("idol.main"), details)}
       onPress={() => navigation.navigate("IdolDetail", { id: idol.id })}
-      className="grow p-1.5 active:opacity-80"
+      className="p-1.5 active:opacity-80"
     >
-      <Card className="grow">
-        <View className="aspect-[10/11] items-start p-2.5">
-          <IdolPicture idol={idol} initialSize={68} />
-          {idol.isMain && (
-            <Badge variant="primary" icon={StarIcon} isIconFilled label={t("idol.main")} />
-          )}
-        </View>
+      {/* The column is reversed, so that screen readers reach the name before the badge. */}
+      <Card className="flex-col-reverse">
         <View className="px-3 py-2.5">
           <View className="flex-row items-center gap-2">
             <View
@@ -51,6 +45,12 @@ export function IdolCard({ idol }: { idol: Idol }): ReactElement {
           <Text variant="small" tone="muted" numberOfLines={1} className="min-h-[18px]">
             {details}
           </Text>
+        </View>
+        <View className="aspect-[10/11] items-start p-2.5">
+          <IdolPicture idol={idol} initialSize={68} />
+          {idol.isMain && (
+            <Badge variant="primary" icon={StarIcon} isIconFilled label={t("idol.main")} />
+          )}
         </View>
       </Card>
     </Pressable>

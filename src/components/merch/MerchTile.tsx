@@ -7,7 +7,6 @@ import { getDayDifference } from "../../domain/date/localDate";
 import type { MerchItem } from "../../domain/merch/merchItem";
 import { useFormatters } from "../../hooks/useFormatters";
 import { useToday } from "../../hooks/useToday";
-import { joinDetails } from "../../i18n/joinDetails";
 import { useStackNavigation } from "../../navigation/routes";
 import { Badge } from "../common/Badge";
 import { Text } from "../common/Text";
@@ -27,10 +26,19 @@ export function MerchTile({ item }: { item: MerchItem }): ReactElement {
   return (
     <Pressable
       role="button"
-      aria-label={joinDetails(item.name, quantity, status, price)}
       onPress={() => navigation.navigate("MerchDetail", { id: item.id })}
-      className="active:opacity-70"
+      className="flex-col-reverse active:opacity-70"
     >
+      {/* The column is reversed, so that screen readers reach the name before the badges. */}
+      <View>
+        {/* The middle is cut, because numbered items differ only at the end. */}
+        <Text variant="small" weight="semibold" numberOfLines={1} ellipsizeMode="middle">
+          {item.name}
+        </Text>
+        <Text variant="small" tone="muted" numberOfLines={1}>
+          {price ?? t(`merch.types.${item.type}`)}
+        </Text>
+      </View>
       <View className="mb-1.5 aspect-square overflow-hidden rounded-card bg-fill p-1.5">
         <MerchPicture item={item} iconSize={36} />
         <View className="flex-1 items-start">
@@ -41,13 +49,6 @@ export function MerchTile({ item }: { item: MerchItem }): ReactElement {
           {quantity !== null && <Badge variant="onPhoto" label={quantity} />}
         </View>
       </View>
-      {/* The middle is cut, because numbered items differ only at the end. */}
-      <Text variant="small" weight="semibold" numberOfLines={1} ellipsizeMode="middle">
-        {item.name}
-      </Text>
-      <Text variant="small" tone="muted" numberOfLines={1}>
-        {price ?? t(`merch.types.${item.type}`)}
-      </Text>
     </Pressable>
   );
 }

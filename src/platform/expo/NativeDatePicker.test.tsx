@@ -8,12 +8,6 @@ import { toLocalDate } from "../../domain/date/localDate";
 import { i18n } from "../../i18n/i18n";
 import { NativeDatePicker } from "./NativeDatePicker";
 
-jest.mock("@react-native-community/datetimepicker", () => ({
-  __esModule: true,
-  default: jest.fn(() => null),
-  DateTimePickerAndroid: { open: jest.fn() },
-}));
-
 function renderPicker(onSelect = jest.fn()) {
   render(
     <I18nextProvider i18n={i18n}>
