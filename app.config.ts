@@ -23,7 +23,9 @@ const config: ExpoConfig = {
     bundleIdentifier: APPLICATION_ID,
     config: { usesNonExemptEncryption: false },
     // The share sheet offers "Save Image" only when this text exists.
-    infoPlist: { NSPhotoLibraryAddUsageDescription: "Tomoshi saves your year in review to Photos." },
+    infoPlist: {
+      NSPhotoLibraryAddUsageDescription: "Tomoshi saves your year in review to Photos.",
+    },
   },
   android: {
     package: APPLICATION_ID,
@@ -40,6 +42,7 @@ const config: ExpoConfig = {
   },
   plugins: [
     "@react-native-community/datetimepicker",
+    ["expo-navigation-bar", { enforceContrast: false }],
     ["expo-localization", { supportedLocales: ["en", "ja"] }],
     ["expo-notifications", { icon: "./assets/notification-icon.png", color: BRAND_COLOR }],
     [

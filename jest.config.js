@@ -9,7 +9,6 @@ const UNTRANSPILED_PACKAGES = [
   "nativewind",
   "lucide-react-native",
   "i18next",
-  "react-i18next",
   "uuid",
   "sql-template-tag",
   "react-error-boundary",

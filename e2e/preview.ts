@@ -2,7 +2,7 @@ import { test as base, expect, type Locator, type Page } from "@playwright/test"
 
 import { i18n } from "../src/i18n/i18n";
 
-export const NOW = new Date("2026-03-10T10:00:00+09:00");
+const NOW = new Date("2026-03-10T10:00:00+09:00");
 
 type Role = Parameters<Page["getByRole"]>[0];
 

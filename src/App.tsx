@@ -1,7 +1,6 @@
 import { type ReactElement, type ReactNode, useState } from "react";
 
 import { QueryClientProvider } from "@tanstack/react-query";
-import { I18nextProvider } from "react-i18next";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 
 import { AppErrorBoundary } from "./components/root/ErrorBoundaries";
@@ -9,7 +8,6 @@ import { SettingsProvider } from "./components/root/SettingsProvider";
 import { createQueryClient } from "./hooks/queryClient";
 import { ServicesContext } from "./hooks/useServices";
 import { useStartup } from "./hooks/useStartup";
-import { i18n } from "./i18n/i18n";
 import { RootNavigator } from "./navigation/RootNavigator";
 import type { DeviceServices } from "./platform/deviceServices";
 import "../global.css";
@@ -35,13 +33,11 @@ export function App({ services }: { services: DeviceServices }): ReactElement {
     <GestureHandlerRootView>
       <SafeAreaProvider>
         <KeyboardProvider>
-          <I18nextProvider i18n={i18n}>
-            <QueryClientProvider client={queryClient}>
-              <AppErrorBoundary device={services}>
-                <StartedApp device={services} />
-              </AppErrorBoundary>
-            </QueryClientProvider>
-          </I18nextProvider>
+          <QueryClientProvider client={queryClient}>
+            <AppErrorBoundary device={services}>
+              <StartedApp device={services} />
+            </AppErrorBoundary>
+          </QueryClientProvider>
         </KeyboardProvider>
       </SafeAreaProvider>
     </GestureHandlerRootView>

@@ -1,5 +1,5 @@
 import { act, fireEvent, render, screen, within } from "@testing-library/react-native";
-import { AppState } from "react-native";
+import { AppState, Platform } from "react-native";
 
 import type { SampleData } from "../dev/sample/writeSample";
 import { App } from "../src/App";
@@ -9,13 +9,13 @@ import { createTestServices } from "./testServices";
 type Name = string | RegExp;
 
 /** Lets queries, effects and short timers run. */
-export async function flushUpdates(durationMs = 40) {
+export async function flushUpdates(durationMs = 80) {
   // A screen can read in stages, and React commits only between act scopes.
   for (let round = 0; round < 4; round++)
     await act(() => jest.advanceTimersByTimeAsync(durationMs / 4));
 }
 
-export async function startApp(device: TestDevice) {
+async function startApp(device: TestDevice) {
   jest.mocked(AppState.addEventListener).mockClear();
   render(<App services={device} />);
   await flushUpdates();
@@ -56,7 +56,16 @@ export async function press(name: Name, role = "button") {
 }
 
 export const choose = (name: Name) => press(name, "radio");
-export const openTab = (name: string) => press(name, "tab");
+
+/** On iOS a tab is a button, which follows the screen's own buttons. */
+export function getTab(name: string) {
+  return screen.getAllByRole(Platform.OS === "ios" ? "button" : "tab", { name }).at(-1);
+}
+
+export async function openTab(name: string) {
+  fireEvent.press(getTab(name));
+  await flushUpdates();
+}
 
 export function getInput(label: string) {
   return getTopLayer().getByLabelText(label);

@@ -17,6 +17,13 @@ body {
   height: 100%;
 }
 
+/* On a phone a covered screen keeps its layout. With none, its list would measure rows as 0 high. */
+[aria-hidden="true"][style*="display: none"] {
+  /* biome-ignore lint/complexity/noImportantStyles: it overrides the navigator's inline style. */
+  display: flex !important;
+  content-visibility: hidden;
+}
+
 /* A phone draws no scroll bar track, and the app draws its own focus border on inputs. */
 * {
   scrollbar-width: none;

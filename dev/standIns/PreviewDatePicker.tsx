@@ -1,6 +1,5 @@
 import { type ReactElement, useState } from "react";
 
-import { useTranslation } from "react-i18next";
 import { Pressable, View } from "react-native";
 
 import { Button } from "../../src/components/common/Button";
@@ -17,6 +16,7 @@ import {
   localDateSchema,
 } from "../../src/domain/date/localDate";
 import { useFormatters } from "../../src/hooks/useFormatters";
+import { useTranslation } from "../../src/hooks/useTranslation";
 import type { DatePickerProps } from "../../src/platform/deviceServices";
 
 /** A calendar, and a text field for dates that are years away. */

@@ -7,6 +7,15 @@ import { createSqlJsConnection } from "./sqlJsConnection";
 
 const DATABASE_KEY = "database";
 
+/** On a phone each statement is a call to another thread, during which the screen can update. */
+function waitForNextTask(): Promise<unknown> {
+  return new Promise((resolve) => {
+    const { port1, port2 } = new MessageChannel();
+    port1.onmessage = resolve;
+    port2.postMessage(null);
+  });
+}
+
 /** Opens SQLite in memory. With a `store`, it is loaded from there and saved after each write. */
 export async function openBrowserDatabase(store: UseStore | null): Promise<SqlConnection> {
   const { Database } = await initSqlJs({
@@ -14,15 +23,15 @@ export async function openBrowserDatabase(store: UseStore | null): Promise<SqlCo
   });
   const database = new Database(store ? await get(DATABASE_KEY, store) : undefined);
   const connection = createSqlJsConnection(database);
-  if (store === null) return connection;
   let isInTransaction = false;
 
-  async function persistAfter<Result>(
+  async function runStatement<Result>(
     statement: string,
-    execution: Promise<Result>,
+    execute: () => Promise<Result>,
   ): Promise<Result> {
+    await waitForNextTask();
     if (/^(BEGIN|COMMIT|ROLLBACK)/.test(statement)) isInTransaction = statement.startsWith("BEGIN");
-    const result = await execution;
+    const result = await execute();
     if (store && !isInTransaction && !/^\s*(SELECT|PRAGMA)/.test(statement)) {
       const bytes = database.export();
       // export() reopens the database, which resets its pragmas.
@@ -33,10 +42,11 @@ export async function openBrowserDatabase(store: UseStore | null): Promise<SqlCo
   }
 
   return {
-    execute: (script) => persistAfter(script, connection.execute(script)),
-    run: (statement, parameters) => persistAfter(statement, connection.run(statement, parameters)),
+    execute: (script) => runStatement(script, () => connection.execute(script)),
+    run: (statement, parameters) =>
+      runStatement(statement, () => connection.run(statement, parameters)),
     getAll: (statement, parameters) =>
-      persistAfter(statement, connection.getAll(statement, parameters)),
+      runStatement(statement, () => connection.getAll(statement, parameters)),
     close: connection.close,
   };
 }

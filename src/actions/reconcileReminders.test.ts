@@ -63,7 +63,7 @@ it("rewrites the text after an idol is renamed", async () => {
 it("rewrites the text after the language changes", async () => {
   const services = await createScheduledServices();
   await saveLanguage(services, "ja");
-  expect(listBodies(services)).toEqual(["明日、3月20日(金)です · Aoi"]);
+  expect(listBodies(services)).toEqual(["明日、3月20日(金)は記念日です · Aoi"]);
 });
 
 it("keeps today's reminder while Android is late in delivering it", async () => {

@@ -9,7 +9,7 @@ export interface SqlExecutor {
   getAll<Row>(statement: Sql): Promise<Row[]>;
 }
 
-export interface Transaction extends SqlExecutor {
+interface Transaction extends SqlExecutor {
   execute(script: string): Promise<void>;
 }
 

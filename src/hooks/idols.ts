@@ -19,8 +19,10 @@ export function useIdolStatistics(id: string): IdolStatistics | undefined {
 }
 
 export function useHasRecords(table: IdolLinkedTable, idol: IdolFilter): boolean | undefined {
-  return useDatabaseQuery(["hasRecords", table, idol], (executor) =>
-    hasRecords(executor, table, idol),
+  return useDatabaseQuery(
+    ["hasRecords", table, idol],
+    (executor) => hasRecords(executor, table, idol),
+    { isOptional: true },
   );
 }
 

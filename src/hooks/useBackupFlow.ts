@@ -1,5 +1,6 @@
 import { useRef, useState } from "react";
 
+import { requestNotificationPermission } from "../actions/requestNotificationPermission";
 import { exportBackup, markBackupExported } from "../backup/exportBackup";
 import {
   commitRestore,
@@ -9,13 +10,15 @@ import {
 } from "../backup/restoreBackup";
 import type { BackupProgress, TaskOptions } from "../backup/task";
 import { AppError } from "../domain/errors";
+import { planReminders } from "../domain/reminder/reminderPlan";
 import { useAction } from "./useAction";
 import { useServices } from "./useServices";
 
-export type BackupOperation = "export" | "verify" | "restore";
+type BackupOperation = "export" | "verify" | "restore";
 
-export type BackupState =
+type BackupState =
   | { step: "idle" }
+  | { step: "picking" }
   | { step: "running"; operation: BackupOperation; progress: BackupProgress | null }
   | { step: "confirming"; staged: StagedRestore }
   | { step: "exported"; fileName: string; skippedPhotoCount: number }
@@ -37,6 +40,7 @@ export function useBackupFlow(): BackupFlow {
   const services = useServices();
   const markExported = useAction(markBackupExported);
   const commit = useAction(commitRestore);
+  const requestPermission = useAction(requestNotificationPermission);
   const [state, setState] = useState<BackupState>(IDLE);
   const controllerRef = useRef<AbortController | null>(null);
 
@@ -55,7 +59,10 @@ export function useBackupFlow(): BackupFlow {
       );
     } catch (error) {
       const isCancelled = error instanceof AppError && error.code === "cancelled";
-      setState(isCancelled ? IDLE : { step: "failed", operation, error });
+      // After "Replace", silence would look like success.
+      setState(
+        isCancelled && operation !== "restore" ? IDLE : { step: "failed", operation, error },
+      );
     } finally {
       controllerRef.current = null;
     }
@@ -73,6 +80,8 @@ export function useBackupFlow(): BackupFlow {
       }),
     startRestore: () =>
       runOperation("verify", async (options, showProgress) => {
+        // The picker copies the whole file after it closes.
+        setState({ step: "picking" });
         const fileName = await services.pickDocument();
         if (fileName === null) return IDLE;
         showProgress();
@@ -83,6 +92,10 @@ export function useBackupFlow(): BackupFlow {
         showProgress();
         await commit(staged, options);
         services.playHaptic("success");
+        const { anniversaries, diaryEntries, merch: merchItems } = staged.data;
+        // A new phone has never been asked, and the restored reminders need the permission.
+        if (planReminders({ anniversaries, diaryEntries, merchItems }, new Date()).length > 0)
+          requestPermission();
         return { step: "restored" };
       }),
     dismiss() {

@@ -6,7 +6,7 @@ import type { SqlExecutor } from "../db/database";
 import type { Page } from "../db/statements";
 import { useServices } from "./useServices";
 
-export const PAGE_SIZE = 40;
+const PAGE_SIZE = 40;
 
 type QueryOptions = {
   /** Keeps showing the last result while a changed key loads. */

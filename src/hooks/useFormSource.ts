@@ -23,6 +23,8 @@ export function useFormSource<Saved>(
   return useQuery({
     queryKey: ["formSource", useId()],
     async queryFn() {
+      // Waiting one frame starts the screen's transition before the fields are rendered.
+      await new Promise(requestAnimationFrame);
       const record = id === null ? null : await findRecord(database, id);
       if (id !== null && record === null) return null;
       return {

@@ -1,9 +1,8 @@
 import { useRef, useState } from "react";
 
-import { useTranslation } from "react-i18next";
-
 import { describeError } from "../i18n/describeError";
 import { useServices } from "./useServices";
+import { useTranslation } from "./useTranslation";
 
 type GuardedTask = { runTask: (task: () => Promise<unknown>) => Promise<void>; isRunning: boolean };
 

@@ -4,13 +4,14 @@ import type { BottomTabBarProps } from "@react-navigation/bottom-tabs";
 import type { LucideIcon } from "lucide-react-native";
 import HouseIcon from "lucide-react-native/icons/house";
 import SettingsIcon from "lucide-react-native/icons/settings";
-import { useTranslation } from "react-i18next";
-import { Pressable, View } from "react-native";
+import { Platform, Pressable, View } from "react-native";
 
 import { Icon } from "../components/common/Icon";
 import { RECORD_ICONS } from "../components/common/recordIcons";
 import { Text } from "../components/common/Text";
+import { useTranslation } from "../hooks/useTranslation";
 import type { TabRoutes } from "./routes";
+import { usePreloadedTabs } from "./usePreloadedTabs";
 
 const TAB_ICONS: Record<keyof TabRoutes, LucideIcon> = {
   Home: HouseIcon,
@@ -20,13 +21,15 @@ const TAB_ICONS: Record<keyof TabRoutes, LucideIcon> = {
   Settings: SettingsIcon,
 };
 
-export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
+export function TabBar(props: BottomTabBarProps): ReactElement {
+  const { state, navigation, insets } = props;
+  usePreloadedTabs(props);
   const { t } = useTranslation();
   return (
     <View
       role="tablist"
       className="flex-row border-t border-line bg-surface"
-      style={{ paddingBottom: Math.max(insets.bottom - 8, 4) }}
+      style={{ paddingBottom: Math.max(insets.bottom, 4) }}
     >
       {state.routes.map((route, index) => {
         const name = route.name as keyof TabRoutes;
@@ -35,7 +38,8 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
         return (
           <Pressable
             key={route.key}
-            role="tab"
+            // VoiceOver has no tab role.
+            role={Platform.OS === "ios" ? "button" : "tab"}
             aria-selected={isActive}
             onPress={() => {
               // An active tab's list scrolls to its top on this event.

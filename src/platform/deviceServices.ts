@@ -22,7 +22,7 @@ export interface ImageSource {
   encodeJpeg(uri: string): Promise<Uint8Array>;
 }
 
-export type AlertButton<Value> = { label: string; value: Value; isDestructive?: boolean };
+type AlertButton<Value> = { label: string; value: Value; isDestructive?: boolean };
 
 export type AlertRequest<Value> = {
   title: string;
@@ -60,7 +60,7 @@ export interface StorageServices {
 }
 
 /** The system interfaces that screens present. */
-export interface InterfaceServices {
+interface InterfaceServices {
   /** Resolves with the pressed button's value, or null on cancellation. */
   showAlert<Value>(request: AlertRequest<Value>): Promise<Value | null>;
   /** Shares a file in `temporaryDirectory`. Resolves alike on success and on cancellation. */
@@ -71,8 +71,8 @@ export interface InterfaceServices {
   captureView(view: View): Promise<Uint8Array>;
   openSystemSettings(): Promise<void>;
   playHaptic(kind: "selection" | "success"): void;
-  /** Applies the appearance to native alerts, pickers and the keyboard. */
-  setAppearance(appearance: Appearance): void;
+  /** Applies the appearance to native alerts, pickers and system bars; `isDark` is its outcome. */
+  setAppearance(appearance: Appearance, isDark: boolean): void;
   hideSplashScreen(): void;
   appVersion: string;
   DatePicker: ComponentType<DatePickerProps>;

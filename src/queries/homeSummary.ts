@@ -7,6 +7,7 @@ import type { Draft } from "../domain/draft/draft";
 import { ALL_IDOLS } from "../domain/idol/idolFilter";
 import { EMPTY_MERCH_FILTER } from "../domain/merch/merchFilter";
 import type { MerchItem } from "../domain/merch/merchItem";
+import { isBackupReminderDue } from "../domain/settings/settings";
 import { listAnniversaries } from "../repositories/anniversaryRepository";
 import {
   findEntryOnThisDay,
@@ -17,6 +18,7 @@ import {
 import { findLatestDraft } from "../repositories/draftRepository";
 import { hasAnyRecords } from "../repositories/idolLinkRepository";
 import { listMerchItems } from "../repositories/merchRepository";
+import { getStoredSettings } from "../repositories/settingsRepository";
 import { loadMonthSummary, type MonthSummary } from "./monthSummary";
 
 const UPCOMING_ANNIVERSARY_COUNT = 3;
@@ -33,6 +35,7 @@ export type HomeSummary = {
   latestEntry: DiaryEntrySummary | null;
   entryOnThisDay: DiaryEntrySummary | null;
   draft: Draft | null;
+  isBackupDue: boolean;
   /** No anniversary, merch, expense or diary entry exists. */
   isEmpty: boolean;
 };
@@ -61,6 +64,7 @@ export async function loadHomeSummary(
     latestEntry: await findLatestEntry(executor, today),
     entryOnThisDay: await findEntryOnThisDay(executor, today),
     draft: await findLatestDraft(executor),
+    isBackupDue: isBackupReminderDue(await getStoredSettings(executor), today),
     isEmpty: !(await hasAnyRecords(executor)),
   };
 }

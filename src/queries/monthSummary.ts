@@ -9,8 +9,13 @@ import {
 import type { IdolFilter } from "../domain/idol/idolFilter";
 import { sumExpenses, sumExpensesByCategory } from "../repositories/expenseTotalRepository";
 
-export type MonthComparison = { month: LocalMonth; total: number; changePercent: number | null };
-export type MonthSummary = MonthComparison & { expenseCount: number; shares: CategoryShare[] };
+export type MonthSummary = {
+  month: LocalMonth;
+  total: number;
+  changePercent: number | null;
+  expenseCount: number;
+  shares: CategoryShare[];
+};
 
 export async function loadMonthSummary(
   executor: SqlExecutor,

@@ -7,11 +7,17 @@ import { listIdols } from "../repositories/idolRepository";
 import { getSettings } from "../repositories/settingsRepository";
 
 /** The small tables that nearly every screen needs. */
-export type ReferenceData = { settings: Settings; idols: Idol[]; categories: Category[] };
+export type ReferenceData = {
+  settings: Omit<Settings, "unexportedSince">;
+  idols: Idol[];
+  categories: Category[];
+};
 
 export async function loadReferenceData(executor: SqlExecutor): Promise<ReferenceData> {
+  // Any write can set unexportedSince, and a change here renders every list row again.
+  const { unexportedSince: _unexportedSince, ...settings } = await getSettings(executor);
   return {
-    settings: await getSettings(executor),
+    settings,
     idols: await listIdols(executor),
     categories: await listCategories(executor),
   };

@@ -16,6 +16,7 @@ it.each([
   ["half-width katakana", "ペンライト", "ﾍﾟﾝﾗ"],
   ["hiragana versus katakana", "アクスタ", "あくすた"],
   ["curly apostrophes", "Aoi's badge", "aoi’s"],
+  ["the form of a wave dash", "夏〜恋〜", "夏～恋～"],
   ["word order", "Spring tour towel", "towel　spring"],
 ])("ignores %s", async (_title, name, query) => {
   expect(await searchNames([name, "Other"], query)).toEqual([name]);

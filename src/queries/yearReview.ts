@@ -10,6 +10,7 @@ import {
 import type { IdolTotal, MonthTotal } from "../domain/expense/statistics";
 import { type CategoryShare, getCategoryShares, sumAmounts } from "../domain/expense/statistics";
 import type { IdolFilter } from "../domain/idol/idolFilter";
+import { sampleEvenly } from "../domain/photo/sampleEvenly";
 import {
   countAttendedEntries,
   listCoverPhotoPaths,
@@ -43,9 +44,7 @@ async function loadPhotoPaths(
   idol: IdolFilter,
   range: DateRange,
 ): Promise<string[]> {
-  const covers = await listCoverPhotoPaths(executor, idol, range);
-  const stride = Math.max(1, Math.floor(covers.length / PHOTO_COUNT));
-  const paths = covers.filter((_path, index) => index % stride === 0).slice(0, PHOTO_COUNT);
+  const paths = sampleEvenly(await listCoverPhotoPaths(executor, idol, range), PHOTO_COUNT);
   if (paths.length === PHOTO_COUNT) return paths;
   return paths.concat(
     await listAcquiredMerchPhotoPaths(executor, idol, range, PHOTO_COUNT - paths.length),

@@ -10,6 +10,7 @@ import {
   expectText,
   fill,
   getControl,
+  getTab,
   listPhotoImages,
   listTexts,
   openTab,
@@ -24,7 +25,7 @@ const aoi = buildIdol({ name: "Aoi", color: "#3A7BD5", isMain: true });
 const hinata = buildIdol({ name: "Hinata", color: "#F5B301" });
 
 function expectThemeColor(activeTab: string, color: string) {
-  expect(within(getControl("tab", activeTab)).getByText(activeTab)).toHaveStyle({
+  expect(within(getTab(activeTab)).getByText(activeTab)).toHaveStyle({
     color: getPalette(color, "light").accent,
   });
   // Filled buttons take their colour from the scope above them.

@@ -1,3 +1,5 @@
+import { act, screen } from "@testing-library/react-native";
+
 import { buildAnniversary, buildIdol } from "../../dev/sample/recordBuilders";
 import {
   changeAppState,
@@ -166,10 +168,37 @@ describe("notifications", () => {
     expect(getInput("Title")).toHaveDisplayValue("Aoi's birthday");
   });
 
+  it("close an open sheet that would cover their record", async () => {
+    const { notifications } = await renderApp(sample);
+    await press("Add");
+    await act(async () =>
+      notifications.tapNotification({ kind: "anniversary", recordId: birthday.id }),
+    );
+    await flushUpdates();
+    expect(screen.queryByTestId("modal", { includeHiddenElements: true })).toBeNull();
+  });
+
   it("say so when their record has been deleted", async () => {
     await renderApp(sample, ({ notifications }) =>
       notifications.tapNotification({ kind: "preorder", recordId: "deleted" }),
     );
     expectText("This is no longer here");
+  });
+});
+
+describe("an anniversary without a year", () => {
+  beforeEach(async () => {
+    await renderApp({ anniversaries: [buildAnniversary()] });
+    await press("Birthday");
+  });
+
+  it("takes its next occurrence when recurrence is turned off", async () => {
+    await press("Repeats every year", "switch");
+    expectText("12 March 2026");
+  });
+
+  it("asks for the date again when the year becomes known", async () => {
+    await press("I know the year", "switch");
+    expect(getControl("button", "Date: Choose")).toBeOnTheScreen();
   });
 });

@@ -126,6 +126,7 @@ describe("writing an entry", () => {
     await restartApp(device);
     await press(/Continue where you left off/);
     await press("Start over");
+    await answerAlert(device, "Delete");
     expect(getInput("Title")).toHaveDisplayValue("");
   });
 

@@ -10,6 +10,7 @@ import {
   flushUpdates,
   getControl,
   getInput,
+  openTab,
   press,
   renderApp,
   restartApp,
@@ -144,4 +145,15 @@ it("resumes with its text and the photo after Android destroys the activity duri
   expect((await readUserData(device)).idols).toMatchObject([
     { name: "Aoi", photoPath: "portrait" },
   ]);
+});
+
+it("moves an input's default to the typed text when its style changes", async () => {
+  await renderApp({ settings: { monthlyBudget: 1_000_000 } });
+  await openTab("Settings");
+  await press("Monthly budget");
+
+  // The eighth digit makes the font smaller.
+  await fill("Budget for each month", "10000000");
+
+  expect(getInput("Budget for each month")).toHaveProp("defaultValue", "10000000");
 });

@@ -1,6 +1,7 @@
 import { buildDiaryEntry, CATEGORY_IDS } from "../../dev/sample/recordBuilders";
 import {
   answerAlert,
+  changeAppState,
   choose,
   expectNoText,
   expectText,
@@ -8,6 +9,7 @@ import {
   pickDate,
   press,
   renderApp,
+  restartApp,
 } from "../appDriver";
 import { listScheduledDates, readUserData } from "../testServices";
 
@@ -66,4 +68,23 @@ it("keeps an unpaid ticket on Home after its deadline", async () => {
     diaryEntries: [{ ...application, ticketStatus: "won", paymentDeadline: "2026-03-01" }],
   });
   expectText("Pay for ticket by 1 Mar", "Overdue");
+});
+
+it("keeps a win that was recorded after an interrupted edit", async () => {
+  const device = await renderApp({ diaryEntries: [application] });
+  await press("Result on 20 Mar");
+  await press("Edit");
+  await fill("Seat", "B4");
+  await changeAppState("background");
+  await restartApp(device);
+
+  await press("Result on 20 Mar");
+  await press("I won");
+  await fill("Date picker", "2026-03-25");
+  await press("Edit");
+  await press("Save");
+
+  expect((await readUserData(device)).diaryEntries).toMatchObject([
+    { seat: "B4", ticketStatus: "won", paymentDeadline: "2026-03-25" },
+  ]);
 });

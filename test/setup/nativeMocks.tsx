@@ -13,6 +13,7 @@ jest.mock("@react-native-community/datetimepicker", () => ({
   default: jest.fn(() => null),
   DateTimePickerAndroid: { open: jest.fn() },
 }));
+jest.mock("expo-navigation-bar", () => ({ NavigationBar: { setStyle: jest.fn() } }));
 jest.mock("expo-font", () => ({ useFonts: () => [true, null] }));
 
 // FlashList's own setup file refers to an export that it no longer has.

@@ -1,7 +1,5 @@
 import type { ReactElement } from "react";
 
-import { useTranslation } from "react-i18next";
-
 import {
   ANNIVERSARY_KINDS,
   type Anniversary,
@@ -10,6 +8,7 @@ import {
 import { createLocalDate, getDateParts } from "../../domain/date/localDate";
 import { useAnniversaryFormSource } from "../../hooks/anniversaries";
 import { useToday } from "../../hooks/useToday";
+import { useTranslation } from "../../hooks/useTranslation";
 import type { FormParams, StackScreenProps } from "../../navigation/routes";
 import { CardList } from "../common/Card";
 import { RecordUnavailableScreen } from "../common/RecordUnavailableScreen";
@@ -32,8 +31,9 @@ function AnniversaryForm({
 }): ReactElement {
   const { t } = useTranslation();
   const { month, day } = getDateParts(useToday());
-  const { form, changeSubject, dateHint, confirmAndDelete } = useAnniversaryForm(record, params);
-  const { values, update, getFieldProps } = form;
+  const { form, changeSubject, setYearKnown, setYearly, dateHint, confirmAndDelete } =
+    useAnniversaryForm(record, params);
+  const { values, getFieldProps } = form;
 
   return (
     <FormScreen title={t(record ? "anniversary.editTitle" : "anniversary.newTitle")} form={form}>
@@ -59,16 +59,13 @@ function AnniversaryForm({
       />
       <CardList>
         <ToggleRow
-          {...getFieldProps("isYearKnown")}
+          value={values.isYearKnown}
+          onChange={setYearKnown}
           label={t("anniversary.yearKnown")}
           hint={values.yearly ? undefined : t("validation.yearRequired")}
           isDisabled={!values.yearly}
         />
-        <ToggleRow
-          label={t("anniversary.yearly")}
-          value={values.yearly}
-          onChange={(yearly) => update({ yearly, isYearKnown: values.isYearKnown || !yearly })}
-        />
+        <ToggleRow label={t("anniversary.yearly")} value={values.yearly} onChange={setYearly} />
       </CardList>
       <ReminderField {...getFieldProps("reminders")} />
       {values.reminders.length > 0 && <NotificationNotice />}

@@ -1,11 +1,11 @@
 import type { ReactElement } from "react";
 
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { ALL_IDOLS } from "../../domain/idol/idolFilter";
 import { useRecords } from "../../hooks/records";
 import { useIdolFilter } from "../../hooks/useIdolFilter";
+import { useTranslation } from "../../hooks/useTranslation";
 import { getFilteredFormParams, type StackScreenProps } from "../../navigation/routes";
 import { AddButton } from "../common/AddButton";
 import { NoMatches } from "../common/EmptyState";

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
+import { memo } from "react";
 
 import BellIcon from "lucide-react-native/icons/bell";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import type { Anniversary } from "../../domain/anniversary/anniversary";
@@ -10,6 +10,7 @@ import type { LocalDate } from "../../domain/date/localDate";
 import { useFormatters } from "../../hooks/useFormatters";
 import { useReferenceData } from "../../hooks/useReferenceData";
 import { useToday } from "../../hooks/useToday";
+import { useTranslation } from "../../hooks/useTranslation";
 import { joinDetails } from "../../i18n/joinDetails";
 import { useStackNavigation } from "../../navigation/routes";
 import { Countdown } from "../common/Countdown";
@@ -25,7 +26,7 @@ type AnniversaryRowProps = {
   showsIdol?: boolean;
 };
 
-export function AnniversaryRow({
+export const AnniversaryRow = memo(function AnniversaryRow({
   anniversary,
   date,
   showsIdol = true,
@@ -62,4 +63,4 @@ export function AnniversaryRow({
       onPress={() => navigation.navigate("AnniversaryForm", { id })}
     />
   );
-}
+});

@@ -1,5 +1,4 @@
 import type { TFunction } from "i18next";
-import { useTranslation } from "react-i18next";
 
 import {
   ANNIVERSARY_TITLE_LIMIT,
@@ -7,12 +6,19 @@ import {
   type AnniversaryFormValues,
   type AnniversaryInput,
   anniversaryFormSchema,
+  REFERENCE_LEAP_YEAR,
 } from "../../domain/anniversary/anniversary";
 import { getNextOccurrence, getOriginalDate } from "../../domain/anniversary/occurrence";
-import { getDateParts, getDayDifference, type LocalDate } from "../../domain/date/localDate";
+import {
+  getDateParts,
+  getDayDifference,
+  getYear,
+  type LocalDate,
+} from "../../domain/date/localDate";
 import { useDeleteAnniversary, useSaveAnniversary } from "../../hooks/anniversaries";
 import { useReferenceData } from "../../hooks/useReferenceData";
 import { useToday } from "../../hooks/useToday";
+import { useTranslation } from "../../hooks/useTranslation";
 import { joinDetails } from "../../i18n/joinDetails";
 import { type FormParams, useStackNavigation } from "../../navigation/routes";
 import { useDefaultIdolId } from "../form/IdolField";
@@ -26,6 +32,8 @@ type AnniversaryFormModel = {
   form: Form<Values>;
   /** Applies `changes`, and suggests a new title unless the user has written their own. */
   changeSubject: (changes: Partial<Pick<Values, "idolId" | "kind">>) => void;
+  setYearKnown: (isYearKnown: boolean) => void;
+  setYearly: (yearly: boolean) => void;
   /** "turns 26 in 2 days", or undefined without a date. */
   dateHint: string | undefined;
   confirmAndDelete: (anniversary: Anniversary) => Promise<boolean>;
@@ -68,6 +76,7 @@ export function useAnniversaryForm(
   const { t } = useTranslation();
   const navigation = useStackNavigation();
   const { getIdol } = useReferenceData();
+  const today = useToday();
   const idolId = useDefaultIdolId(params.idolId);
   const saveAnniversary = useSaveAnniversary();
   const deleteAnniversary = useDeleteAnniversary();
@@ -111,7 +120,19 @@ export function useAnniversaryForm(
         isSuggested ? { ...changes, title: suggestTitle({ ...values, ...changes }) } : changes,
       );
     },
-    dateHint: describeNextOccurrence(t, values, useToday()),
+    setYearKnown(isYearKnown) {
+      // The reference year is not the user's, so the date has to be chosen again.
+      const hasReferenceYear = values.date !== null && getYear(values.date) === REFERENCE_LEAP_YEAR;
+      update(isYearKnown && hasReferenceYear ? { isYearKnown, date: null } : { isYearKnown });
+    },
+    setYearly(yearly) {
+      const date =
+        values.date === null || values.isYearKnown
+          ? values.date
+          : getNextOccurrence({ ...getDateParts(values.date), year: null, yearly: true }, today);
+      update({ yearly, date, isYearKnown: true });
+    },
+    dateHint: describeNextOccurrence(t, values, today),
     async confirmAndDelete({ id, title }) {
       if (!(await confirmDelete(t("form.deleteTitle", { name: title })))) return false;
       await deleteAnniversary(id);

@@ -2,13 +2,13 @@ import type { ReactElement } from "react";
 
 import type { TFunction } from "i18next";
 import ShieldCheckIcon from "lucide-react-native/icons/shield-check";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { getDayDifference, type LocalDate, toLocalDate } from "../../domain/date/localDate";
 import { useBackupFlow } from "../../hooks/useBackupFlow";
 import { useReferenceData } from "../../hooks/useReferenceData";
 import { useToday } from "../../hooks/useToday";
+import { useTranslation } from "../../hooks/useTranslation";
 import { Button } from "../common/Button";
 import { Card } from "../common/Card";
 import { Columns } from "../common/Columns";
@@ -37,7 +37,12 @@ export function BackupCard(): ReactElement {
       <View className="px-3.5">
         <Columns>
           <Button label={t("backup.export")} onPress={flow.startExport} />
-          <Button variant="secondary" label={t("backup.restore")} onPress={flow.startRestore} />
+          <Button
+            variant="secondary"
+            label={t("backup.restore")}
+            isBusy={flow.state.step === "picking"}
+            onPress={flow.startRestore}
+          />
         </Columns>
       </View>
       <BackupSheet flow={flow} />

@@ -1,4 +1,5 @@
 import type { ReactElement, ReactNode } from "react";
+import { useState } from "react";
 
 import type { TFunction } from "i18next";
 import type { LucideIcon } from "lucide-react-native";
@@ -7,13 +8,13 @@ import DownloadIcon from "lucide-react-native/icons/download";
 import ImageOffIcon from "lucide-react-native/icons/image-off";
 import ShieldCheckIcon from "lucide-react-native/icons/shield-check";
 import UploadIcon from "lucide-react-native/icons/upload";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import type { BackupProgress } from "../../backup/task";
 import { formatInteger } from "../../domain/money/money";
 import { useAnnouncement } from "../../hooks/useAnnouncement";
 import type { BackupFlow } from "../../hooks/useBackupFlow";
+import { useTranslation } from "../../hooks/useTranslation";
 import { describeError } from "../../i18n/describeError";
 import { usePalette } from "../../theme/ThemeScope";
 import { Button } from "../common/Button";
@@ -52,11 +53,27 @@ function describeProgress(t: TFunction, progress: BackupProgress | null): string
   });
 }
 
+const DOUBLE_TAP_INTERVAL_MS = 500;
+
+/** It appears where "Replace" was, so the second tap of a double tap is ignored. */
+function CancelButton({ onPress }: { onPress: () => void }): ReactElement {
+  const { t } = useTranslation();
+  const [shownAt] = useState(Date.now);
+  return (
+    <Button
+      variant="secondary"
+      label={t("common.cancel")}
+      onPress={() => Date.now() - shownAt > DOUBLE_TAP_INTERVAL_MS && onPress()}
+    />
+  );
+}
+
 function BackupStep({ flow: { state, dismiss, confirmRestore } }: { flow: BackupFlow }): ReactNode {
   const { t } = useTranslation();
   const { danger } = usePalette();
   switch (state.step) {
     case "idle":
+    case "picking":
       return null;
     case "running": {
       const { operation, progress } = state;
@@ -72,7 +89,7 @@ function BackupStep({ flow: { state, dismiss, confirmRestore } }: { flow: Backup
             label={title}
             fraction={progress ? (progress.completedCount + 1) / progress.totalCount : 0}
           />
-          <Button variant="secondary" label={t("common.cancel")} onPress={dismiss} />
+          <CancelButton key={operation} onPress={dismiss} />
         </>
       );
     }
@@ -136,7 +153,7 @@ export function BackupSheet({ flow }: { flow: BackupFlow }): ReactElement {
   const { step } = flow.state;
   return (
     <Sheet
-      isVisible={step !== "idle"}
+      isVisible={step !== "idle" && step !== "picking"}
       title={t("backup.title")}
       hasHeader={false}
       isDismissible={step !== "running" && step !== "confirming"}

@@ -1,11 +1,12 @@
 import type { ReactElement } from "react";
 
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
+import { COLLECTION_NAMES } from "../../backup/format";
 import type { StagedRestore } from "../../backup/restoreBackup";
 import { formatInteger } from "../../domain/money/money";
 import { useLanguage } from "../../hooks/useLanguage";
+import { useTranslation } from "../../hooks/useTranslation";
 import { formatInstant } from "../../i18n/formatDate";
 import { Button } from "../common/Button";
 import { CardList } from "../common/Card";
@@ -14,14 +15,7 @@ import { Text } from "../common/Text";
 
 const BYTES_PER_MEGABYTE = 1_000_000;
 
-const SUMMARY_ROWS = [
-  "idols",
-  "anniversaries",
-  "merch",
-  "expenses",
-  "diaryEntries",
-  "photos",
-] as const;
+const SUMMARY_ROWS = COLLECTION_NAMES.filter((name) => name !== "categories");
 
 function CountRow({
   label,

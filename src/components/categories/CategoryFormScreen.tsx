@@ -1,6 +1,5 @@
 import { type ReactElement, useState } from "react";
 
-import { useTranslation } from "react-i18next";
 import { Pressable, View } from "react-native";
 
 import {
@@ -11,6 +10,7 @@ import {
 } from "../../domain/category/category";
 import { useSaveCategory } from "../../hooks/settings";
 import { useReferenceData } from "../../hooks/useReferenceData";
+import { useTranslation } from "../../hooks/useTranslation";
 import type { StackScreenProps } from "../../navigation/routes";
 import { getCategoryColor } from "../../theme/colors";
 import { Icon, IconTile } from "../common/Icon";
@@ -32,7 +32,7 @@ function IconField({ value, onChange }: FieldProps<CategoryIconKey>): ReactEleme
             aria-label={t(`category.icons.${key}`)}
             aria-checked={key === value}
             onPress={() => onChange(key)}
-            className="w-1/6 p-1 active:opacity-60"
+            className="w-[16.6%] p-1 active:opacity-60"
           >
             <View
               className={`aspect-square items-center justify-center rounded-input border ${key === value ? "border-accent bg-tint" : "border-line bg-surface"}`}

@@ -1,12 +1,12 @@
 import type { ReactElement } from "react";
 
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import type { Category } from "../../domain/category/category";
 import { useSetCategoryArchived } from "../../hooks/settings";
 import { useGuardedTask } from "../../hooks/useGuardedTask";
 import { useReferenceData } from "../../hooks/useReferenceData";
+import { useTranslation } from "../../hooks/useTranslation";
 import { type StackScreenProps, useStackNavigation } from "../../navigation/routes";
 import { AddButton } from "../common/AddButton";
 import { LinkButton } from "../common/Button";

@@ -1,10 +1,11 @@
 import type { ReactElement } from "react";
 
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { getDayDifference, type LocalDate } from "../../domain/date/localDate";
+import type { LocalDate } from "../../domain/date/localDate";
 import { useToday } from "../../hooks/useToday";
+import { useTranslation } from "../../hooks/useTranslation";
+import { formatCountdown } from "../../i18n/formatCountdown";
 import { usePalette } from "../../theme/ThemeScope";
 import { Badge } from "./Badge";
 import { Text } from "./Text";
@@ -19,7 +20,8 @@ export function Countdown({ date, color }: CountdownProps): ReactElement {
   const { t } = useTranslation();
   const today = useToday();
   const palette = usePalette(color);
-  if (date === null || date < today) return <Badge variant="neutral" label={t("common.passed")} />;
+  const label = date && formatCountdown(t, date, today);
+  if (label === null) return <Badge variant="neutral" label={t("common.passed")} />;
   if (date === today) {
     return (
       <View
@@ -27,14 +29,14 @@ export function Countdown({ date, color }: CountdownProps): ReactElement {
         style={{ backgroundColor: palette.primary, borderColor: palette.outline }}
       >
         <Text variant="label" weight="bold" style={{ color: palette.onPrimary }}>
-          {t("common.today")}
+          {label}
         </Text>
       </View>
     );
   }
   return (
     <Text variant="subtitle" isNumeric style={{ color: palette.accent }}>
-      {`D-${getDayDifference(date, today)}`}
+      {label}
     </Text>
   );
 }

@@ -2,9 +2,9 @@ import type { ReactElement } from "react";
 
 import type { LucideIcon } from "lucide-react-native";
 import SearchXIcon from "lucide-react-native/icons/search-x";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
+import { useTranslation } from "../../hooks/useTranslation";
 import { Button } from "./Button";
 import { Icon } from "./Icon";
 import { Text } from "./Text";

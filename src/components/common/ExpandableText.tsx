@@ -1,8 +1,8 @@
 import { type ReactElement, useState } from "react";
 
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
+import { useTranslation } from "../../hooks/useTranslation";
 import { LinkButton } from "./Button";
 import { Text } from "./Text";
 

@@ -5,11 +5,11 @@ import { LinearGradient } from "expo-linear-gradient";
 import { StatusBar } from "expo-status-bar";
 import ChevronLeftIcon from "lucide-react-native/icons/chevron-left";
 import PencilIcon from "lucide-react-native/icons/pencil";
-import { useTranslation } from "react-i18next";
 import type { ScrollViewProps } from "react-native";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { useTranslation } from "../../hooks/useTranslation";
 import { IconButton } from "./IconButton";
 import { Text } from "./Text";
 

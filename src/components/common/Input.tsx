@@ -1,8 +1,9 @@
 import { type ReactElement, useState } from "react";
 
-import { TextInput, type TextInputProps } from "react-native";
+import { Platform, StyleSheet, TextInput, type TextInputProps } from "react-native";
 
 import { useLanguage } from "../../hooks/useLanguage";
+import { useScreenSize } from "../../hooks/useScreenSize";
 import { FONT_FAMILIES } from "../../theme/fonts";
 import { usePalette } from "../../theme/ThemeScope";
 
@@ -21,26 +22,39 @@ export type InputProps = Omit<
 export function Input({ value, onChange, style, ...props }: InputProps): ReactElement {
   const palette = usePalette();
   const language = useLanguage();
-  const [state, setState] = useState({ mountCount: 0, initialText: value, typedText: value });
+  const { fontScale } = useScreenSize();
+  const textStyle = StyleSheet.flatten([
+    { fontFamily: FONT_FAMILIES[language].regular, fontSize: 16, color: palette.text },
+    style,
+  ]);
+  const styleKey = JSON.stringify([textStyle, fontScale]);
+  const [state, setState] = useState({
+    mountCount: 0,
+    defaultText: value,
+    typedText: value,
+    styleKey,
+  });
   if (value !== state.typedText) {
-    setState({ mountCount: state.mountCount + 1, initialText: value, typedText: value });
+    setState({ mountCount: state.mountCount + 1, defaultText: value, typedText: value, styleKey });
+  } else if (styleKey !== state.styleKey) {
+    // A native input shows defaultValue again whenever its text style changes.
+    setState({ ...state, defaultText: value, styleKey });
   }
   return (
     <TextInput
       key={state.mountCount}
-      defaultValue={state.initialText}
+      defaultValue={state.defaultText}
       onChangeText={(typedText) => {
         setState((current) => ({ ...current, typedText }));
         onChange(typedText);
       }}
       placeholderTextColor={palette.muted}
       cursorColor={palette.accent}
+      // Android would paint the selection opaque in this colour.
+      selectionColor={Platform.OS === "ios" ? palette.accent : undefined}
       keyboardAppearance={palette.scheme}
       maxFontSizeMultiplier={2}
-      style={[
-        { fontFamily: FONT_FAMILIES[language].regular, fontSize: 16, color: palette.text },
-        style,
-      ]}
+      style={textStyle}
       {...props}
     />
   );

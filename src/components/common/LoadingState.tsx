@@ -1,8 +1,8 @@
 import { type ReactElement, useEffect, useState } from "react";
 
-import { useTranslation } from "react-i18next";
 import { ActivityIndicator, View } from "react-native";
 
+import { useTranslation } from "../../hooks/useTranslation";
 import { usePalette } from "../../theme/ThemeScope";
 
 const SPINNER_DELAY_MS = 400;

@@ -10,7 +10,6 @@ import { Sheet } from "./Sheet";
 
 export type MenuItem = {
   label: string;
-  hint?: string;
   icon?: LucideIcon;
   isSelected?: boolean;
   onSelect: () => void;
@@ -41,7 +40,6 @@ export function MenuSheet({ isVisible, title, items, onClose }: MenuSheetProps):
           <Row
             key={item.label}
             title={item.label}
-            subtitle={item.hint}
             leading={item.icon && <IconTile icon={item.icon} />}
             isSelected={item.isSelected}
             onPress={() => chooseItem(item)}

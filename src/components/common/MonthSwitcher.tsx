@@ -1,6 +1,5 @@
 import { type ReactElement, useState } from "react";
 
-import { useTranslation } from "react-i18next";
 import { Pressable, View } from "react-native";
 
 import {
@@ -15,6 +14,7 @@ import {
 } from "../../domain/date/localDate";
 import { useFormatters } from "../../hooks/useFormatters";
 import { useToday } from "../../hooks/useToday";
+import { useTranslation } from "../../hooks/useTranslation";
 import { Button } from "./Button";
 import { PeriodSwitcher, YearSwitcher } from "./PeriodSwitcher";
 import { Sheet } from "./Sheet";

@@ -3,10 +3,10 @@ import type { ReactElement } from "react";
 import ChevronDownIcon from "lucide-react-native/icons/chevron-down";
 import ChevronLeftIcon from "lucide-react-native/icons/chevron-left";
 import ChevronRightIcon from "lucide-react-native/icons/chevron-right";
-import { useTranslation } from "react-i18next";
 import { Pressable, View } from "react-native";
 
 import { MAX_YEAR, MIN_YEAR } from "../../domain/date/localDate";
+import { useTranslation } from "../../hooks/useTranslation";
 import { Icon } from "./Icon";
 import { IconButton } from "./IconButton";
 import { Text } from "./Text";

@@ -3,10 +3,10 @@ import { type ReactElement, type ReactNode, useState } from "react";
 import { Image } from "expo-image";
 import type { LucideIcon } from "lucide-react-native";
 import ImageOffIcon from "lucide-react-native/icons/image-off";
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { useServices } from "../../hooks/useServices";
+import { useTranslation } from "../../hooks/useTranslation";
 import { usePalette } from "../../theme/ThemeScope";
 import { Icon } from "./Icon";
 

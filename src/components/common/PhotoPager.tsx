@@ -1,9 +1,9 @@
 import { type ReactElement, useState } from "react";
 
-import { useTranslation } from "react-i18next";
 import { Pressable, ScrollView, View } from "react-native";
 
 import { useScreenSize } from "../../hooks/useScreenSize";
+import { useTranslation } from "../../hooks/useTranslation";
 import { Badge } from "./Badge";
 import { PhotoImage } from "./PhotoImage";
 import { PhotoViewer } from "./PhotoViewer";

@@ -1,10 +1,10 @@
 import type { ReactElement } from "react";
 
 import XIcon from "lucide-react-native/icons/x";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { useTranslation } from "../../hooks/useTranslation";
 import { Badge } from "./Badge";
 import { IconButton } from "./IconButton";
 

@@ -2,9 +2,9 @@ import type { ReactElement } from "react";
 
 import { useNavigation } from "@react-navigation/native";
 import FileXIcon from "lucide-react-native/icons/file-x";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
+import { useTranslation } from "../../hooks/useTranslation";
 import { EmptyState } from "./EmptyState";
 import { LoadingState } from "./LoadingState";
 import { StackScreen } from "./Screen";

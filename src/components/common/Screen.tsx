@@ -3,10 +3,10 @@ import type { ReactElement, ReactNode } from "react";
 import { useNavigation } from "@react-navigation/native";
 import ChevronLeftIcon from "lucide-react-native/icons/chevron-left";
 import XIcon from "lucide-react-native/icons/x";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { useTranslation } from "../../hooks/useTranslation";
 import { IconButton } from "./IconButton";
 import { Text } from "./Text";
 

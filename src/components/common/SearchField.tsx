@@ -2,9 +2,9 @@ import type { ReactElement } from "react";
 
 import SearchIcon from "lucide-react-native/icons/search";
 import XIcon from "lucide-react-native/icons/x";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
+import { useTranslation } from "../../hooks/useTranslation";
 import { Icon } from "./Icon";
 import { IconButton } from "./IconButton";
 import { Input } from "./Input";

@@ -1,12 +1,13 @@
 import { type ReactElement, type ReactNode, useEffect, useEffectEvent } from "react";
 
 import XIcon from "lucide-react-native/icons/x";
-import { useTranslation } from "react-i18next";
 import { Modal, Platform, ScrollView, StyleSheet, View } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { useScreenBlur } from "../../hooks/useScreenBlur";
+import { useTranslation } from "../../hooks/useTranslation";
 import { ThemeScope, usePalette } from "../../theme/ThemeScope";
 import { IconButton } from "./IconButton";
 import { Text } from "./Text";
@@ -37,6 +38,7 @@ function SheetContent({
   const { t } = useTranslation();
   const { surface } = usePalette();
   const insets = useSafeAreaInsets();
+  useScreenBlur(() => isDismissible && onClose());
   const entrance = useSharedValue(0);
   useEffect(() => {
     entrance.set(withTiming(1, { duration: 180 }));

@@ -61,7 +61,8 @@ export function Text({
         {
           fontFamily: FONT_FAMILIES[isNumeric ? "en" : language][weight ?? defaultWeight],
           fontSize: fontSize * scale,
-          lineHeight,
+          // A fixed line height would stop the platform from fitting the text.
+          lineHeight: fitLength === undefined ? lineHeight : undefined,
           color: getToneColor(palette, tone),
         },
         style,

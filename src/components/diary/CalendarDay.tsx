@@ -1,6 +1,5 @@
 import type { ReactElement } from "react";
 
-import { useTranslation } from "react-i18next";
 import { Pressable, View } from "react-native";
 
 import type { CalendarEvent } from "../../domain/calendar/calendarEvent";
@@ -8,6 +7,7 @@ import { getDateParts, type LocalDate } from "../../domain/date/localDate";
 import { useFormatters } from "../../hooks/useFormatters";
 import { useReferenceData } from "../../hooks/useReferenceData";
 import { useToday } from "../../hooks/useToday";
+import { useTranslation } from "../../hooks/useTranslation";
 import { joinDetails } from "../../i18n/joinDetails";
 import { PHOTO_SCRIM } from "../../theme/colors";
 import { getPalette } from "../../theme/palette";

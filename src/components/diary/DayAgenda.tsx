@@ -1,13 +1,13 @@
 import { type ReactElement, useState } from "react";
 
 import PlusIcon from "lucide-react-native/icons/plus";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import type { CalendarEvent } from "../../domain/calendar/calendarEvent";
 import type { LocalDate } from "../../domain/date/localDate";
 import { useDayExpenses } from "../../hooks/expenses";
 import { useFormatters } from "../../hooks/useFormatters";
+import { useTranslation } from "../../hooks/useTranslation";
 import { AnniversaryRow } from "../anniversaries/AnniversaryRow";
 import { Button } from "../common/Button";
 import { CardList } from "../common/Card";

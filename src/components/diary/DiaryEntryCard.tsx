@@ -1,11 +1,12 @@
 import type { ReactElement } from "react";
+import { memo } from "react";
 
-import { useTranslation } from "react-i18next";
 import { Pressable, View } from "react-native";
 
 import type { DiaryEntrySummary } from "../../domain/diary/diaryEntry";
 import { useFormatters } from "../../hooks/useFormatters";
 import { useReferenceData } from "../../hooks/useReferenceData";
+import { useTranslation } from "../../hooks/useTranslation";
 import { joinDetails } from "../../i18n/joinDetails";
 import { useStackNavigation } from "../../navigation/routes";
 import { Badge } from "../common/Badge";
@@ -17,7 +18,11 @@ import { Text } from "../common/Text";
 
 const PREVIEW_PHOTO_COUNT = 2;
 
-export function DiaryEntryCard({ entry }: { entry: DiaryEntrySummary }): ReactElement {
+export const DiaryEntryCard = memo(function DiaryEntryCard({
+  entry,
+}: {
+  entry: DiaryEntrySummary;
+}): ReactElement {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
   const { formatDay, formatMoney } = useFormatters();
@@ -72,4 +77,4 @@ export function DiaryEntryCard({ entry }: { entry: DiaryEntrySummary }): ReactEl
       </Card>
     </Pressable>
   );
-}
+});

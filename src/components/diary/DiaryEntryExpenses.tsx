@@ -1,13 +1,13 @@
 import type { ReactElement } from "react";
 
 import LinkIcon from "lucide-react-native/icons/link";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { getEarlierDate } from "../../domain/date/localDate";
 import { sumAmounts } from "../../domain/expense/statistics";
 import { useFormatters } from "../../hooks/useFormatters";
 import { useToday } from "../../hooks/useToday";
+import { useTranslation } from "../../hooks/useTranslation";
 import { useStackNavigation } from "../../navigation/routes";
 import type { DiaryEntryDetail } from "../../queries/recordDetails";
 import { CardList } from "../common/Card";

@@ -1,10 +1,9 @@
 import type { ReactElement } from "react";
 
-import { useTranslation } from "react-i18next";
-
 import { DIARY_KINDS, type DiaryEntry, MAX_ENTRY_PHOTO_COUNT } from "../../domain/diary/diaryEntry";
 import { useDiaryEntryFormSource } from "../../hooks/diary";
 import type { FormSource } from "../../hooks/useFormSource";
+import { useTranslation } from "../../hooks/useTranslation";
 import type { FormParams, StackScreenProps } from "../../navigation/routes";
 import { RecordUnavailableScreen } from "../common/RecordUnavailableScreen";
 import { ChipField } from "../form/ChoiceField";
@@ -33,7 +32,7 @@ function DiaryEntryForm({
     <FormScreen
       title={t(record ? "diary.editTitle" : "diary.newTitle")}
       form={form}
-      isSaveDisabled={photoImport.progress !== null}
+      photoImport={photoImport}
     >
       <TextField {...getFieldProps("title")} label={t("common.title")} />
       <DateField {...getFieldProps("date")} label={t("common.date")} />

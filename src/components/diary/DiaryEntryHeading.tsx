@@ -3,7 +3,6 @@ import type { ReactElement } from "react";
 import type { LucideIcon } from "lucide-react-native";
 import ArmchairIcon from "lucide-react-native/icons/armchair";
 import MapPinIcon from "lucide-react-native/icons/map-pin";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { countFanDays } from "../../domain/idol/idol";
@@ -11,6 +10,7 @@ import { formatInteger } from "../../domain/money/money";
 import { useFormatters } from "../../hooks/useFormatters";
 import { useReferenceData } from "../../hooks/useReferenceData";
 import { useToday } from "../../hooks/useToday";
+import { useTranslation } from "../../hooks/useTranslation";
 import { joinDetails } from "../../i18n/joinDetails";
 import type { DiaryEntryDetail } from "../../queries/recordDetails";
 import { Badge } from "../common/Badge";

@@ -1,12 +1,13 @@
 import type { ReactElement } from "react";
+import { memo } from "react";
 
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import type { DiaryEntrySummary } from "../../domain/diary/diaryEntry";
 import { useFormatters } from "../../hooks/useFormatters";
 import { useReferenceData } from "../../hooks/useReferenceData";
 import { useToday } from "../../hooks/useToday";
+import { useTranslation } from "../../hooks/useTranslation";
 import { joinDetails } from "../../i18n/joinDetails";
 import { useStackNavigation } from "../../navigation/routes";
 import { Countdown } from "../common/Countdown";
@@ -23,7 +24,7 @@ type DiaryEntryRowProps = {
   onPress?: () => void;
 };
 
-export function DiaryEntryRow({
+export const DiaryEntryRow = memo(function DiaryEntryRow({
   entry,
   showsIdol = true,
   onPress,
@@ -54,4 +55,4 @@ export function DiaryEntryRow({
       onPress={onPress ?? (() => navigation.navigate("DiaryEntry", { id: entry.id }))}
     />
   );
-}
+});

@@ -1,9 +1,9 @@
 import { type ReactElement, useState } from "react";
 
 import SearchIcon from "lucide-react-native/icons/search";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
+import { useTranslation } from "../../hooks/useTranslation";
 import type { StackScreenProps } from "../../navigation/routes";
 import { IconButton } from "../common/IconButton";
 import { StackScreen } from "../common/Screen";

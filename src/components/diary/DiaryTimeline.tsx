@@ -1,6 +1,5 @@
 import { type ReactElement, type ReactNode, useState } from "react";
 
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { getMonth, type LocalDate } from "../../domain/date/localDate";
@@ -9,6 +8,7 @@ import { ALL_IDOLS } from "../../domain/idol/idolFilter";
 import { usePastEntries, usePlans } from "../../hooks/diary";
 import { useFormatters } from "../../hooks/useFormatters";
 import { useIdolFilter } from "../../hooks/useIdolFilter";
+import { useTranslation } from "../../hooks/useTranslation";
 import { getFilteredFormParams, useStackNavigation } from "../../navigation/routes";
 import { AddButton } from "../common/AddButton";
 import { Button } from "../common/Button";

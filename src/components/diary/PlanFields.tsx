@@ -1,10 +1,9 @@
 import { type ReactNode, useState } from "react";
 
-import { useTranslation } from "react-i18next";
-
 import { type DiaryEntryInput, TICKET_STATUSES } from "../../domain/diary/diaryEntry";
 import { getTicketDeadline } from "../../domain/diary/ticket";
 import { useToday } from "../../hooks/useToday";
+import { useTranslation } from "../../hooks/useTranslation";
 import { ChipField } from "../form/ChoiceField";
 import { NotificationNotice, RemindedDateField, ReminderField } from "../form/ReminderField";
 import type { Form } from "../form/useForm";

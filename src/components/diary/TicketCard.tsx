@@ -2,13 +2,13 @@ import type { ReactNode } from "react";
 
 import TicketIcon from "lucide-react-native/icons/ticket";
 import TicketCheckIcon from "lucide-react-native/icons/ticket-check";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { MAX_DATE } from "../../domain/date/localDate";
 import { getTicketDeadline } from "../../domain/diary/ticket";
 import { useServices } from "../../hooks/useServices";
 import { useToday } from "../../hooks/useToday";
+import { useTranslation } from "../../hooks/useTranslation";
 import type { DiaryEntryDetail } from "../../queries/recordDetails";
 import { Button } from "../common/Button";
 import { Card } from "../common/Card";

@@ -1,12 +1,13 @@
 import type { ReactElement } from "react";
+import { memo } from "react";
 
 import TicketIcon from "lucide-react-native/icons/ticket";
-import { useTranslation } from "react-i18next";
 
 import type { DiaryEntrySummary } from "../../domain/diary/diaryEntry";
 import { getTicketDeadline, type TicketDeadline } from "../../domain/diary/ticket";
 import { useReferenceData } from "../../hooks/useReferenceData";
 import { useToday } from "../../hooks/useToday";
+import { useTranslation } from "../../hooks/useTranslation";
 import { useStackNavigation } from "../../navigation/routes";
 import { Badge } from "../common/Badge";
 import { Countdown } from "../common/Countdown";
@@ -28,7 +29,11 @@ export function DeadlineCountdown({
 }
 
 /** An entry as its open ticket: what is due, and when. */
-export function TicketRow({ entry }: { entry: DiaryEntrySummary }): ReactElement {
+export const TicketRow = memo(function TicketRow({
+  entry,
+}: {
+  entry: DiaryEntrySummary;
+}): ReactElement {
   const navigation = useStackNavigation();
   const describeTicket = useDescribeTicket();
   const color = useReferenceData().getIdol(entry.idolId)?.color;
@@ -42,4 +47,4 @@ export function TicketRow({ entry }: { entry: DiaryEntrySummary }): ReactElement
       onPress={() => navigation.navigate("DiaryEntry", { id: entry.id })}
     />
   );
-}
+});

@@ -1,9 +1,9 @@
 import { type ReactElement, useDeferredValue } from "react";
 
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { useVenueSuggestions } from "../../hooks/diary";
+import { useTranslation } from "../../hooks/useTranslation";
 import { Chip, ChipScroller } from "../common/Chip";
 import { TextField } from "../form/TextField";
 import type { FieldProps } from "../form/useForm";

@@ -1,7 +1,6 @@
-import { useTranslation } from "react-i18next";
-
 import { getTicketDeadline, type Ticket } from "../../domain/diary/ticket";
 import { useFormatters } from "../../hooks/useFormatters";
+import { useTranslation } from "../../hooks/useTranslation";
 
 /** Returns a function that gives "Pay for ticket by 15 Mar" and the like, or null without a ticket. */
 export function useDescribeTicket(): (ticket: Ticket) => string | null {

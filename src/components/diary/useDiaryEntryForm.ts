@@ -1,5 +1,3 @@
-import { useTranslation } from "react-i18next";
-
 import {
   type DiaryEntry,
   type DiaryEntryInput,
@@ -10,6 +8,7 @@ import type { DraftTarget } from "../../domain/draft/draft";
 import { useDeleteDiaryEntry, useSaveDiaryEntry } from "../../hooks/diary";
 import type { FormSource } from "../../hooks/useFormSource";
 import { useToday } from "../../hooks/useToday";
+import { useTranslation } from "../../hooks/useTranslation";
 import { type FormParams, useStackNavigation } from "../../navigation/routes";
 import { useDefaultIdolId } from "../form/IdolField";
 import { useConfirmDelete } from "../form/useConfirmDelete";

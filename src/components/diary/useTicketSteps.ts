@@ -1,7 +1,5 @@
 import { useState } from "react";
 
-import { useTranslation } from "react-i18next";
-
 import { TICKETS_CATEGORY_ID } from "../../domain/category/category";
 import type { LocalDate } from "../../domain/date/localDate";
 import type { TicketStatus } from "../../domain/diary/diaryEntry";
@@ -9,6 +7,7 @@ import { useUpdateTicket } from "../../hooks/diary";
 import { useGuardedTask } from "../../hooks/useGuardedTask";
 import { useNotificationPermission } from "../../hooks/useNotificationPermission";
 import { useServices } from "../../hooks/useServices";
+import { useTranslation } from "../../hooks/useTranslation";
 import { useStackNavigation } from "../../navigation/routes";
 import type { DiaryEntryDetail } from "../../queries/recordDetails";
 

@@ -1,9 +1,9 @@
 import type { ReactElement } from "react";
 
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { useFormatters } from "../../hooks/useFormatters";
+import { useTranslation } from "../../hooks/useTranslation";
 import { ProgressBar } from "../common/ProgressBar";
 import { Text } from "../common/Text";
 

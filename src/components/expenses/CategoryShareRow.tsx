@@ -1,13 +1,13 @@
 import type { ReactElement } from "react";
 
 import CheckIcon from "lucide-react-native/icons/check";
-import { useTranslation } from "react-i18next";
 import { Pressable, View } from "react-native";
 
 import type { CategoryShare } from "../../domain/expense/statistics";
 import { formatInteger, formatPlainAmount } from "../../domain/money/money";
 import { useFormatters } from "../../hooks/useFormatters";
 import { useReferenceData } from "../../hooks/useReferenceData";
+import { useTranslation } from "../../hooks/useTranslation";
 import { joinDetails } from "../../i18n/joinDetails";
 import { getCategoryColor } from "../../theme/colors";
 import { Icon } from "../common/Icon";

@@ -2,11 +2,11 @@ import type { ReactElement } from "react";
 
 import TrendingDownIcon from "lucide-react-native/icons/trending-down";
 import TrendingUpIcon from "lucide-react-native/icons/trending-up";
-import { useTranslation } from "react-i18next";
 
 import { addMonths } from "../../domain/date/localDate";
 import { formatInteger } from "../../domain/money/money";
 import { useFormatters } from "../../hooks/useFormatters";
+import { useTranslation } from "../../hooks/useTranslation";
 import type { MonthSummary } from "../../queries/monthSummary";
 import { Badge } from "../common/Badge";
 

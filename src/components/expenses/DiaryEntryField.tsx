@@ -1,9 +1,11 @@
-import { type ReactElement, type ReactNode, useState } from "react";
+import { memo, type ReactElement, type ReactNode, useState } from "react";
 
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
+import { ALL_IDOLS } from "../../domain/idol/idolFilter";
 import { useEntryChoices, useLinkedEntry } from "../../hooks/diary";
+import { useHasRecords } from "../../hooks/idols";
+import { useTranslation } from "../../hooks/useTranslation";
 import { CardList } from "../common/Card";
 import { NoMatches } from "../common/EmptyState";
 import { LoadingState } from "../common/LoadingState";
@@ -35,9 +37,12 @@ function EntryChoices({ onSelect }: { onSelect: (id: string) => void }): ReactEl
 }
 
 /** Links an expense to a diary entry. It shows nothing until an entry exists. */
-export function DiaryEntryField({ value, onChange }: FieldProps<string | null>): ReactNode {
+export const DiaryEntryField = memo(function DiaryEntryField({
+  value,
+  onChange,
+}: FieldProps<string | null>): ReactNode {
   const { t } = useTranslation();
-  const hasEntries = useEntryChoices("")?.length;
+  const hasEntries = useHasRecords("diaryEntries", ALL_IDOLS);
   const entry = useLinkedEntry(value);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   if (!hasEntries) return null;
@@ -65,4 +70,4 @@ export function DiaryEntryField({ value, onChange }: FieldProps<string | null>):
       </Sheet>
     </View>
   );
-}
+});

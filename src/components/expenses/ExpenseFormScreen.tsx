@@ -1,9 +1,8 @@
 import type { ReactElement } from "react";
 
-import { useTranslation } from "react-i18next";
-
 import type { Expense } from "../../domain/expense/expense";
 import { useExpenseFormSource, useLastCategoryId } from "../../hooks/expenses";
+import { useTranslation } from "../../hooks/useTranslation";
 import type { StackRoutes, StackScreenProps } from "../../navigation/routes";
 import { RecordUnavailableScreen } from "../common/RecordUnavailableScreen";
 import { LeadingAmountField } from "../form/AmountField";

@@ -2,7 +2,6 @@ import type { ReactElement } from "react";
 
 import ChartColumnIcon from "lucide-react-native/icons/chart-column";
 import TagsIcon from "lucide-react-native/icons/tags";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { getMonth, getMonthRange, getYear } from "../../domain/date/localDate";
@@ -10,6 +9,7 @@ import type { Expense } from "../../domain/expense/expense";
 import { ALL_IDOLS, getFilterIdolId } from "../../domain/idol/idolFilter";
 import { useFormatters } from "../../hooks/useFormatters";
 import { useToday } from "../../hooks/useToday";
+import { useTranslation } from "../../hooks/useTranslation";
 import { getFilteredFormParams, useStackNavigation } from "../../navigation/routes";
 import { AddButton } from "../common/AddButton";
 import { CardSegment } from "../common/Card";

@@ -1,12 +1,12 @@
 import { type ReactElement, useState } from "react";
 
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import type { Expense } from "../../domain/expense/expense";
 import { useExpenses, useLinkExpenseToDiaryEntry } from "../../hooks/expenses";
 import { useGuardedTask } from "../../hooks/useGuardedTask";
 import { useServices } from "../../hooks/useServices";
+import { useTranslation } from "../../hooks/useTranslation";
 import type { StackScreenProps } from "../../navigation/routes";
 import { CardSegment } from "../common/Card";
 import { EmptyState, NoMatches } from "../common/EmptyState";

@@ -1,10 +1,10 @@
 import type { ReactElement } from "react";
-
-import { useTranslation } from "react-i18next";
+import { memo } from "react";
 
 import type { Expense } from "../../domain/expense/expense";
 import { useFormatters } from "../../hooks/useFormatters";
 import { useReferenceData } from "../../hooks/useReferenceData";
+import { useTranslation } from "../../hooks/useTranslation";
 import { joinDetails } from "../../i18n/joinDetails";
 import { useStackNavigation } from "../../navigation/routes";
 import { Row } from "../common/Row";
@@ -19,7 +19,7 @@ type ExpenseRowProps = {
   onPress?: () => void;
 };
 
-export function ExpenseRow({
+export const ExpenseRow = memo(function ExpenseRow({
   expense,
   showsDate = false,
   showsIdol = true,
@@ -45,4 +45,4 @@ export function ExpenseRow({
       onPress={onPress ?? (() => navigation.navigate("ExpenseForm", { id: expense.id }))}
     />
   );
-}
+});

@@ -1,6 +1,5 @@
 import type { ReactElement } from "react";
 
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { ALL_IDOLS } from "../../domain/idol/idolFilter";
@@ -8,6 +7,7 @@ import { formatInteger } from "../../domain/money/money";
 import { useFormatters } from "../../hooks/useFormatters";
 import { useReferenceData } from "../../hooks/useReferenceData";
 import { useScreenSize } from "../../hooks/useScreenSize";
+import { useTranslation } from "../../hooks/useTranslation";
 import type { MonthSummary } from "../../queries/monthSummary";
 import { CardList } from "../common/Card";
 import { MonthSwitcher } from "../common/MonthSwitcher";

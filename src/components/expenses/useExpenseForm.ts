@@ -1,5 +1,3 @@
-import { useTranslation } from "react-i18next";
-
 import { selectActiveCategoryId } from "../../domain/category/category";
 import {
   createExpenseFormSchema,
@@ -10,6 +8,7 @@ import {
 import { useDeleteExpense, useSaveExpense } from "../../hooks/expenses";
 import { useReferenceData } from "../../hooks/useReferenceData";
 import { useToday } from "../../hooks/useToday";
+import { useTranslation } from "../../hooks/useTranslation";
 import { type StackRoutes, useStackNavigation } from "../../navigation/routes";
 import { getAmountText } from "../form/AmountField";
 import { useDefaultIdolId } from "../form/IdolField";

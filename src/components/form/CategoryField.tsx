@@ -1,18 +1,21 @@
-import { type ReactElement, useState } from "react";
+import { memo, type ReactElement, useState } from "react";
 
-import { useTranslation } from "react-i18next";
 import { Pressable, View } from "react-native";
 
 import { useReferenceData } from "../../hooks/useReferenceData";
 import { useScreenSize } from "../../hooks/useScreenSize";
 import { useServices } from "../../hooks/useServices";
+import { useTranslation } from "../../hooks/useTranslation";
 import { Text } from "../common/Text";
 import { CategoryTile } from "../expenses/CategoryTile";
 import { Field } from "./Field";
 import type { FieldProps } from "./useForm";
 
 /** Offers the active categories, and an archived one only to the expense that already has it. */
-export function CategoryField({ value, onChange }: FieldProps<string>): ReactElement {
+export const CategoryField = memo(function CategoryField({
+  value,
+  onChange,
+}: FieldProps<string>): ReactElement {
   const { t } = useTranslation();
   const { playHaptic } = useServices();
   const { categories } = useReferenceData();
@@ -57,4 +60,4 @@ export function CategoryField({ value, onChange }: FieldProps<string>): ReactEle
       </View>
     </Field>
   );
-}
+});

@@ -1,13 +1,13 @@
 import { type ReactElement, useState } from "react";
 
 import CalendarDaysIcon from "lucide-react-native/icons/calendar-days";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { type LocalDate, MAX_DATE } from "../../domain/date/localDate";
 import { useFormatters } from "../../hooks/useFormatters";
 import { useServices } from "../../hooks/useServices";
 import { useToday } from "../../hooks/useToday";
+import { useTranslation } from "../../hooks/useTranslation";
 import type { DateStyle } from "../../i18n/formatDate";
 import { PickerField } from "./PickerField";
 import type { FieldProps } from "./useForm";

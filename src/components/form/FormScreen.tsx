@@ -1,8 +1,6 @@
 import { type ReactElement, type ReactNode, useEffect, useRef, useState } from "react";
 
 import CircleAlertIcon from "lucide-react-native/icons/circle-alert";
-import NotebookPenIcon from "lucide-react-native/icons/notebook-pen";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import {
   KeyboardAwareScrollView,
@@ -11,12 +9,14 @@ import {
 } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { useGuardedTask } from "../../hooks/useGuardedTask";
+import { useTranslation } from "../../hooks/useTranslation";
 import { Button } from "../common/Button";
 import { Notice } from "../common/Notice";
 import { ScreenFooter, StackScreen } from "../common/Screen";
 import { InvalidFieldsContext } from "./Field";
+import { RestoredDraftNotice } from "./RestoredDraftNotice";
 import type { FormStatus } from "./useForm";
+import type { PhotoImport } from "./usePhotoImport";
 
 /** The footer's height, and room for a field's message. */
 const KEYBOARD_CLEARANCE = 112;
@@ -26,7 +26,8 @@ type FormScreenProps = {
   title: string;
   form: FormStatus;
   saveLabel?: string;
-  isSaveDisabled?: boolean;
+  /** The form cannot be saved or reset during an import. */
+  photoImport?: PhotoImport;
   children: ReactNode;
 };
 
@@ -35,12 +36,11 @@ export function FormScreen({
   title,
   form,
   saveLabel,
-  isSaveDisabled,
+  photoImport,
   children,
 }: FormScreenProps): ReactElement {
   const { t } = useTranslation();
   const { bottom } = useSafeAreaInsets();
-  const { runTask } = useGuardedTask();
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
   const contentRef = useRef<View>(null);
   const [invalidFields] = useState(() => new Set<View>());
@@ -69,12 +69,7 @@ export function FormScreen({
       >
         <View ref={contentRef} collapsable={false} className="gap-4 px-4 pb-8 pt-1">
           {draft.isRestored && (
-            <Notice
-              icon={NotebookPenIcon}
-              message={t("form.draftRestored")}
-              actionLabel={t("form.startOver")}
-              onAction={() => runTask(draft.reset)}
-            />
+            <RestoredDraftNotice draft={draft} canReset={!photoImport?.progress} />
           )}
           <InvalidFieldsContext value={invalidFields}>{children}</InvalidFieldsContext>
         </View>
@@ -87,7 +82,7 @@ export function FormScreen({
           <Button
             label={saveLabel ?? t("common.save")}
             isBusy={isSubmitting}
-            isDisabled={isSaveDisabled}
+            isDisabled={Boolean(photoImport?.progress)}
             onPress={form.submit}
           />
         </ScreenFooter>

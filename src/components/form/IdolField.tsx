@@ -1,16 +1,19 @@
-import { type ReactNode, useState } from "react";
+import { memo, type ReactNode, useState } from "react";
 
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { useReferenceData } from "../../hooks/useReferenceData";
+import { useTranslation } from "../../hooks/useTranslation";
 import { Chip, ChipScroller } from "../common/Chip";
 import { IdolChip } from "../idols/IdolChips";
 import { Field } from "./Field";
 import type { FieldProps } from "./useForm";
 
 /** Shows nothing until an idol exists. */
-export function IdolField({ value, onChange }: FieldProps<string | null>): ReactNode {
+export const IdolField = memo(function IdolField({
+  value,
+  onChange,
+}: FieldProps<string | null>): ReactNode {
   const { t } = useTranslation();
   const { idols } = useReferenceData();
   // The initial choice leads, so that it is visible however many idols there are.
@@ -41,7 +44,7 @@ export function IdolField({ value, onChange }: FieldProps<string | null>): React
       </View>
     </Field>
   );
-}
+});
 
 /** Returns the idol that a new record starts with: the requested one, or else the main idol. */
 export function useDefaultIdolId(requestedId: string | null | undefined): string | null {

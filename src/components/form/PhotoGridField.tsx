@@ -3,9 +3,9 @@ import { type ReactElement, useState } from "react";
 import ImagePlusIcon from "lucide-react-native/icons/image-plus";
 import StarIcon from "lucide-react-native/icons/star";
 import TrashIcon from "lucide-react-native/icons/trash";
-import { useTranslation } from "react-i18next";
 import { Pressable, View } from "react-native";
 
+import { useTranslation } from "../../hooks/useTranslation";
 import { joinDetails } from "../../i18n/joinDetails";
 import { Badge } from "../common/Badge";
 import { Icon } from "../common/Icon";

@@ -3,10 +3,10 @@ import type { ReactElement, ReactNode } from "react";
 import CameraIcon from "lucide-react-native/icons/camera";
 import CameraOffIcon from "lucide-react-native/icons/camera-off";
 import ImagesIcon from "lucide-react-native/icons/images";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { useServices } from "../../hooks/useServices";
+import { useTranslation } from "../../hooks/useTranslation";
 import { type MenuItem, MenuSheet } from "../common/MenuSheet";
 import { Notice } from "../common/Notice";
 import { ProgressBar } from "../common/ProgressBar";

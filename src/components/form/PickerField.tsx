@@ -2,9 +2,9 @@ import type { ReactElement } from "react";
 
 import type { LucideIcon } from "lucide-react-native";
 import XIcon from "lucide-react-native/icons/x";
-import { useTranslation } from "react-i18next";
 import { Keyboard, Pressable, View } from "react-native";
 
+import { useTranslation } from "../../hooks/useTranslation";
 import { Icon } from "../common/Icon";
 import { IconButton } from "../common/IconButton";
 import { Text } from "../common/Text";

@@ -1,12 +1,12 @@
 import type { ReactElement, ReactNode } from "react";
 
 import BellOffIcon from "lucide-react-native/icons/bell-off";
-import { useTranslation } from "react-i18next";
 
 import type { LocalDate } from "../../domain/date/localDate";
 import { REMINDER_OFFSETS, type ReminderOffset } from "../../domain/reminder/reminderOffset";
 import { useNotificationPermission } from "../../hooks/useNotificationPermission";
 import { useServices } from "../../hooks/useServices";
+import { useTranslation } from "../../hooks/useTranslation";
 import { Chip, ChipWrap } from "../common/Chip";
 import { Notice } from "../common/Notice";
 import { OptionalDateField } from "./DateField";
@@ -17,14 +17,15 @@ import type { FieldProps } from "./useForm";
 export function NotificationNotice(): ReactNode {
   const { t } = useTranslation();
   const { openSystemSettings } = useServices();
-  const { permission } = useNotificationPermission();
+  const { permission, requestPermission } = useNotificationPermission();
   if (permission === undefined || permission === "granted") return null;
   return (
     <Notice
       icon={BellOffIcon}
       message={t("reminder.permissionOff")}
-      actionLabel={t("common.openSettings")}
-      onAction={openSystemSettings}
+      // iOS lists the app in its notification settings only after the first prompt.
+      actionLabel={t(permission === "askable" ? "reminder.allow" : "common.openSettings")}
+      onAction={permission === "askable" ? requestPermission : openSystemSettings}
     />
   );
 }

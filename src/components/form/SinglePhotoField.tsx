@@ -3,9 +3,9 @@ import { type ReactElement, useState } from "react";
 import type { LucideIcon } from "lucide-react-native";
 import CameraIcon from "lucide-react-native/icons/camera";
 import TrashIcon from "lucide-react-native/icons/trash";
-import { useTranslation } from "react-i18next";
 import { Pressable, View } from "react-native";
 
+import { useTranslation } from "../../hooks/useTranslation";
 import { CARD_SHADOW } from "../../theme/palette";
 import { Icon } from "../common/Icon";
 import type { MenuItem } from "../common/MenuSheet";

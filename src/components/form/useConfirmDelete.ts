@@ -1,6 +1,5 @@
-import { useTranslation } from "react-i18next";
-
 import { useServices } from "../../hooks/useServices";
+import { useTranslation } from "../../hooks/useTranslation";
 
 /** Returns a function that asks before something is deleted, and resolves with the answer. */
 export function useConfirmDelete(): (title: string, message?: string) => Promise<boolean> {

@@ -1,8 +1,8 @@
 import { useNavigation, usePreventRemove } from "@react-navigation/native";
-import { useTranslation } from "react-i18next";
 
 import { useGuardedTask } from "../../hooks/useGuardedTask";
 import { useServices } from "../../hooks/useServices";
+import { useTranslation } from "../../hooks/useTranslation";
 import type { FormExit } from "./useForm";
 import type { FormDraft } from "./useFormDraft";
 

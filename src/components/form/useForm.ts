@@ -2,13 +2,13 @@ import { useEffect, useEffectEvent, useRef, useState } from "react";
 
 import type { FormikErrors } from "formik";
 import { useFormik } from "formik";
-import { useTranslation } from "react-i18next";
 import { Keyboard } from "react-native";
 import type { z } from "zod";
 
 import { AppError, type AppErrorCode } from "../../domain/errors";
 import { useReferenceData } from "../../hooks/useReferenceData";
 import { useServices } from "../../hooks/useServices";
+import { useTranslation } from "../../hooks/useTranslation";
 import { describeError } from "../../i18n/describeError";
 import { describeIssue } from "../../i18n/describeIssue";
 import { useDiscardGuard } from "./useDiscardGuard";
@@ -37,6 +37,8 @@ export type Form<Values> = FormStatus & {
   getFieldProps: <Field extends keyof Values & string>(field: Field) => FieldProps<Values[Field]>;
 };
 
+type ChangeHandler = (value: unknown) => void;
+
 type FormOptions<Values, Output> = {
   initialValues: Values;
   schema: z.ZodType<Output, unknown>;
@@ -48,6 +50,19 @@ type FormOptions<Values, Output> = {
   draft?: DraftOptions;
 };
 
+/** An emptied text field equals the null that it started from. */
+function getChangedValues(
+  values: Record<string, unknown>,
+  initialValues: Record<string, unknown>,
+): Record<string, unknown> {
+  const serialize = (value: unknown): string => JSON.stringify(value ?? "");
+  return Object.fromEntries(
+    Object.entries(values).filter(
+      ([field, value]) => serialize(value) !== serialize(initialValues[field]),
+    ),
+  );
+}
+
 /** Validates on save and, once that has failed, on every change. A failure keeps all values. */
 export function useForm<Values extends Record<string, unknown>, Output>(
   options: FormOptions<Values, Output>,
@@ -58,6 +73,8 @@ export function useForm<Values extends Record<string, unknown>, Output>(
   const { currency } = useReferenceData();
   const [initialValues] = useState(options.initialValues);
   const startValues = useDraftValues(initialValues, options.draft);
+  // Stable handlers let memoised fields skip the render that each keystroke causes.
+  const [changeHandlers] = useState<Record<string, ChangeHandler>>({});
   const [saveError, setSaveError] = useState<string | null>(null);
   const [pendingExit, setPendingExit] = useState<{ navigate: FormExit } | null>(null);
   // Formik's isSubmitting has not changed yet for a second tap in the same frame.
@@ -97,12 +114,14 @@ export function useForm<Values extends Record<string, unknown>, Output>(
   });
   useEffect(() => revalidate(values), [values]);
 
+  const changedValues = getChangedValues(values, initialValues);
   const draft = useFormDraft(options.draft, {
     values,
+    changedValues,
     isPaused: isSubmitting || isExiting,
     resetValues: () => formik.resetForm({ values: initialValues }),
   });
-  const isDirty = JSON.stringify(values) !== JSON.stringify(initialValues);
+  const isDirty = Object.keys(changedValues).length > 0;
   useDiscardGuard({ isDirty, isSubmitting, isExiting, draft, exit });
   // This follows the render in which the guard is released.
   useEffect(() => {
@@ -111,6 +130,11 @@ export function useForm<Values extends Record<string, unknown>, Output>(
 
   function update(changes: Partial<Values>): void {
     for (const [field, value] of Object.entries(changes)) formik.setFieldValue(field, value);
+  }
+
+  function getChangeHandler(field: string): ChangeHandler {
+    changeHandlers[field] ??= (value) => formik.setFieldValue(field, value);
+    return changeHandlers[field];
   }
 
   async function submit(): Promise<void> {
@@ -126,7 +150,7 @@ export function useForm<Values extends Record<string, unknown>, Output>(
     update,
     getFieldProps: (field) => ({
       value: values[field],
-      onChange: (value) => formik.setFieldValue(field, value),
+      onChange: getChangeHandler(field),
       error: errors[field] as string | undefined,
     }),
     submit,

@@ -36,12 +36,17 @@ export function useDraftValues<Values>(
   return values;
 }
 
-type FormState = { values: Record<string, unknown>; isPaused: boolean; resetValues: () => void };
+type FormState = {
+  values: Record<string, unknown>;
+  changedValues: Record<string, unknown>;
+  isPaused: boolean;
+  resetValues: () => void;
+};
 
 /** Stores `values` shortly after each change and on leaving the foreground. Without `options` it is inert. */
 export function useFormDraft(
   options: DraftOptions | undefined,
-  { values, isPaused, resetValues }: FormState,
+  { values, changedValues, isPaused, resetValues }: FormState,
 ): FormDraft {
   const saveDraft = useSaveDraft();
   const discardDraft = useDiscardDraft();
@@ -53,7 +58,11 @@ export function useFormDraft(
   async function flush(): Promise<void> {
     if (options === undefined) return;
     setIsStored(true);
-    await saveDraft({ ...options.target, values });
+    // An edit keeps only its changes, so that restoring it cannot undo a later change to the record.
+    await saveDraft({
+      ...options.target,
+      values: options.target.recordId === null ? values : changedValues,
+    });
   }
 
   async function discard(): Promise<void> {

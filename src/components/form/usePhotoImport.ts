@@ -1,16 +1,15 @@
 import { useEffect, useEffectEvent, useState } from "react";
 
-import { useTranslation } from "react-i18next";
-
 import type { DraftTarget } from "../../domain/draft/draft";
 import { AppError, isStorageFullError } from "../../domain/errors";
 import { useImportPhoto } from "../../hooks/drafts";
 import { useGuardedTask } from "../../hooks/useGuardedTask";
 import { useServices } from "../../hooks/useServices";
+import { useTranslation } from "../../hooks/useTranslation";
 import { describeError } from "../../i18n/describeError";
 import type { FormDraft } from "./useFormDraft";
 
-export type PhotoSource = "library" | "camera";
+type PhotoSource = "library" | "camera";
 
 export type PhotoImport = {
   pickPhotos: (source: PhotoSource) => void;
@@ -73,7 +72,7 @@ export function usePhotoImport({
     } catch (error) {
       setProblem({
         message: describeError(t, error),
-        isPermissionDenied: error instanceof AppError,
+        isPermissionDenied: error instanceof AppError && error.code.endsWith("PermissionDenied"),
       });
     }
   }

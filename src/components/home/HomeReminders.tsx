@@ -4,13 +4,13 @@ import type { LucideIcon } from "lucide-react-native";
 import NotebookPenIcon from "lucide-react-native/icons/notebook-pen";
 import ShieldCheckIcon from "lucide-react-native/icons/shield-check";
 import XIcon from "lucide-react-native/icons/x";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import type { Draft } from "../../domain/draft/draft";
 import { useDiscardDraft } from "../../hooks/drafts";
 import { useDismissBackupReminder } from "../../hooks/settings";
 import { useGuardedTask } from "../../hooks/useGuardedTask";
+import { useTranslation } from "../../hooks/useTranslation";
 import { joinDetails } from "../../i18n/joinDetails";
 import { RECORD_FORM_ROUTES, useStackNavigation } from "../../navigation/routes";
 import { Card } from "../common/Card";
@@ -84,7 +84,7 @@ export function DraftReminder({ draft }: { draft: Draft }): ReactElement {
         navigation.navigate(RECORD_FORM_ROUTES[draft.form], { id: draft.recordId ?? undefined })
       }
       onDismiss={async () => {
-        if (await confirmDelete(t("home.draftDiscardTitle"))) await discardDraft(draft);
+        if (await confirmDelete(t("form.deleteDraftTitle"))) await discardDraft(draft);
       }}
     />
   );

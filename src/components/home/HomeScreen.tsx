@@ -1,15 +1,14 @@
 import { type ReactElement, useState } from "react";
 
 import SearchIcon from "lucide-react-native/icons/search";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { isBackupReminderDue } from "../../domain/settings/settings";
 import { useHomeSummary } from "../../hooks/records";
 import { useBackupFlow } from "../../hooks/useBackupFlow";
 import { useFormatters } from "../../hooks/useFormatters";
 import { useReferenceData } from "../../hooks/useReferenceData";
 import { useToday } from "../../hooks/useToday";
+import { useTranslation } from "../../hooks/useTranslation";
 import { useStackNavigation } from "../../navigation/routes";
 import { BackupSheet } from "../backup/BackupSheet";
 import { AddButton } from "../common/AddButton";
@@ -44,7 +43,7 @@ export function HomeScreen(): ReactElement {
   const navigation = useStackNavigation();
   const { formatDate } = useFormatters();
   const today = useToday();
-  const { mainIdol, settings } = useReferenceData();
+  const { mainIdol } = useReferenceData();
   const summary = useHomeSummary();
   const backupFlow = useBackupFlow();
   const [isAddSheetOpen, setIsAddSheetOpen] = useState(false);
@@ -74,15 +73,9 @@ export function HomeScreen(): ReactElement {
     >
       <ScreenScrollView>
         <View className="gap-3 px-4">
-          {mainIdol ? (
-            <MainIdolBanner idol={mainIdol} />
-          ) : (
-            <WelcomeCard onRestore={backupFlow.startRestore} />
-          )}
+          {mainIdol ? <MainIdolBanner idol={mainIdol} /> : <WelcomeCard backupFlow={backupFlow} />}
           {summary?.draft && <DraftReminder draft={summary.draft} />}
-          {isBackupReminderDue(settings, today) && (
-            <BackupReminder onExport={backupFlow.startExport} />
-          )}
+          {summary?.isBackupDue && <BackupReminder onExport={backupFlow.startExport} />}
           {summary === undefined ? (
             <LoadingState />
           ) : (

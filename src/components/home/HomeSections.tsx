@@ -1,12 +1,12 @@
 import type { ReactElement, ReactNode } from "react";
 
-import { useTranslation } from "react-i18next";
 import { Pressable, ScrollView, View } from "react-native";
 
 import { getYear } from "../../domain/date/localDate";
 import { useFormatters } from "../../hooks/useFormatters";
 import { useReferenceData } from "../../hooks/useReferenceData";
 import { useToday } from "../../hooks/useToday";
+import { useTranslation } from "../../hooks/useTranslation";
 import { useStackNavigation } from "../../navigation/routes";
 import type { HomeSummary } from "../../queries/homeSummary";
 import { AnniversaryRow } from "../anniversaries/AnniversaryRow";

@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
+import { memo } from "react";
 
-import { useTranslation } from "react-i18next";
 import { Pressable, View } from "react-native";
 
 import { countFanDays, type Idol } from "../../domain/idol/idol";
@@ -8,11 +8,12 @@ import { formatInteger } from "../../domain/money/money";
 import { useFormatters } from "../../hooks/useFormatters";
 import { useScreenSize } from "../../hooks/useScreenSize";
 import { useToday } from "../../hooks/useToday";
+import { useTranslation } from "../../hooks/useTranslation";
 import { useStackNavigation } from "../../navigation/routes";
 import { Text } from "../common/Text";
 import { getBannerTone, IdolBanner } from "../idols/IdolBanner";
 
-export function MainIdolBanner({ idol }: { idol: Idol }): ReactElement {
+export const MainIdolBanner = memo(function MainIdolBanner({ idol }: { idol: Idol }): ReactElement {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
   const { formatDate } = useFormatters();
@@ -55,4 +56,4 @@ export function MainIdolBanner({ idol }: { idol: Idol }): ReactElement {
       </IdolBanner>
     </Pressable>
   );
-}
+});

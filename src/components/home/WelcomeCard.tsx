@@ -3,16 +3,17 @@ import type { ReactElement } from "react";
 import { LinearGradient } from "expo-linear-gradient";
 import HeartIcon from "lucide-react-native/icons/heart";
 import PlusIcon from "lucide-react-native/icons/plus";
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
+import type { BackupFlow } from "../../hooks/useBackupFlow";
+import { useTranslation } from "../../hooks/useTranslation";
 import { useStackNavigation } from "../../navigation/routes";
 import { mixColors } from "../../theme/palette";
 import { usePalette } from "../../theme/ThemeScope";
 import { Button } from "../common/Button";
 import { Text } from "../common/Text";
 
-export function WelcomeCard({ onRestore }: { onRestore: () => void }): ReactElement {
+export function WelcomeCard({ backupFlow }: { backupFlow: BackupFlow }): ReactElement {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
   const { surface, primary, tint } = usePalette();
@@ -43,7 +44,12 @@ export function WelcomeCard({ onRestore }: { onRestore: () => void }): ReactElem
         label={t("records.addFirst.idol")}
         onPress={() => navigation.navigate("IdolForm", {})}
       />
-      <Button variant="text" label={t("home.restore")} onPress={onRestore} />
+      <Button
+        variant="text"
+        label={t("home.restore")}
+        isBusy={backupFlow.state.step === "picking"}
+        onPress={backupFlow.startRestore}
+      />
     </View>
   );
 }

@@ -1,12 +1,12 @@
 import type { ReactElement } from "react";
 
 import CheckIcon from "lucide-react-native/icons/check";
-import { useTranslation } from "react-i18next";
 import { Pressable, View } from "react-native";
 
 import { parseHexColor } from "../../domain/idol/idol";
 import { useScreenSize } from "../../hooks/useScreenSize";
 import { useServices } from "../../hooks/useServices";
+import { useTranslation } from "../../hooks/useTranslation";
 import { IDOL_COLORS } from "../../theme/colors";
 import { getPalette } from "../../theme/palette";
 import { usePalette } from "../../theme/ThemeScope";

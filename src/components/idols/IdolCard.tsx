@@ -1,12 +1,12 @@
 import type { ReactElement } from "react";
 
 import StarIcon from "lucide-react-native/icons/star";
-import { useTranslation } from "react-i18next";
 import { Pressable, View } from "react-native";
 
 import { countFanDays, type Idol } from "../../domain/idol/idol";
 import { formatInteger } from "../../domain/money/money";
 import { useToday } from "../../hooks/useToday";
+import { useTranslation } from "../../hooks/useTranslation";
 import { joinDetails } from "../../i18n/joinDetails";
 import { useStackNavigation } from "../../navigation/routes";
 import { usePalette } from "../../theme/ThemeScope";

@@ -1,12 +1,12 @@
 import type { ReactElement, ReactNode } from "react";
-
-import { useTranslation } from "react-i18next";
+import { memo } from "react";
 
 import type { Idol } from "../../domain/idol/idol";
 import type { IdolLinkedTable } from "../../domain/idol/idolFilter";
 import { ALL_IDOLS, type IdolFilter, UNASSIGNED } from "../../domain/idol/idolFilter";
 import { useHasRecords } from "../../hooks/idols";
 import { useReferenceData } from "../../hooks/useReferenceData";
+import { useTranslation } from "../../hooks/useTranslation";
 import { Chip, ChipScroller } from "../common/Chip";
 import { IdolAvatar } from "./IdolPicture";
 
@@ -32,7 +32,7 @@ type IdolFilterChipsProps = {
   leadingChip?: ReactElement;
 };
 
-export function IdolFilterChips({
+export const IdolFilterChips = memo(function IdolFilterChips({
   table,
   value,
   onChange,
@@ -70,4 +70,4 @@ export function IdolFilterChips({
       )}
     </ChipScroller>
   );
-}
+});

@@ -1,12 +1,12 @@
 import { type ReactElement, useState } from "react";
 
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import type { Idol } from "../../domain/idol/idol";
 import { useRecords } from "../../hooks/records";
 import { useReferenceData } from "../../hooks/useReferenceData";
 import { useScreenSize } from "../../hooks/useScreenSize";
+import { useTranslation } from "../../hooks/useTranslation";
 import {
   RECORD_FORM_ROUTES,
   type StackScreenProps,

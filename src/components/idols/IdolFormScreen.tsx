@@ -1,11 +1,10 @@
 import type { ReactElement } from "react";
 
-import { useTranslation } from "react-i18next";
-
 import { type Idol, parseHexColor } from "../../domain/idol/idol";
 import { useIdolFormSource } from "../../hooks/idols";
 import type { FormSource } from "../../hooks/useFormSource";
 import { useToday } from "../../hooks/useToday";
+import { useTranslation } from "../../hooks/useTranslation";
 import type { FormParams, StackScreenProps } from "../../navigation/routes";
 import { ThemeScope } from "../../theme/ThemeScope";
 import { Card } from "../common/Card";
@@ -39,7 +38,7 @@ function IdolForm({
       <FormScreen
         title={t(record ? "idol.editTitle" : "idol.newTitle")}
         form={form}
-        isSaveDisabled={photoImport.progress !== null}
+        photoImport={photoImport}
       >
         <SinglePhotoField
           {...getFieldProps("photoPath")}

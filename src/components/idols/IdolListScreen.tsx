@@ -1,9 +1,8 @@
 import type { ReactElement } from "react";
 
-import { useTranslation } from "react-i18next";
-
 import { ALL_IDOLS } from "../../domain/idol/idolFilter";
 import { useRecords } from "../../hooks/records";
+import { useTranslation } from "../../hooks/useTranslation";
 import { useStackNavigation } from "../../navigation/routes";
 import { AddButton } from "../common/AddButton";
 import { PagedList } from "../common/PagedList";

@@ -1,7 +1,6 @@
 import { type ReactElement, useState } from "react";
 
 import ChartColumnIcon from "lucide-react-native/icons/chart-column";
-import { useTranslation } from "react-i18next";
 import { Pressable, View } from "react-native";
 
 import { getYear } from "../../domain/date/localDate";
@@ -10,6 +9,7 @@ import { formatInteger } from "../../domain/money/money";
 import { useIdolStatistics } from "../../hooks/idols";
 import { useFormatters } from "../../hooks/useFormatters";
 import { useToday } from "../../hooks/useToday";
+import { useTranslation } from "../../hooks/useTranslation";
 import { joinDetails } from "../../i18n/joinDetails";
 import { useStackNavigation } from "../../navigation/routes";
 import { Card } from "../common/Card";

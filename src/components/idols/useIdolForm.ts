@@ -1,7 +1,5 @@
 import { useState } from "react";
 
-import { useTranslation } from "react-i18next";
-
 import type { DraftTarget } from "../../domain/draft/draft";
 import {
   createIdolInputSchema,
@@ -14,6 +12,7 @@ import type { FormSource } from "../../hooks/useFormSource";
 import { useReferenceData } from "../../hooks/useReferenceData";
 import { useServices } from "../../hooks/useServices";
 import { useToday } from "../../hooks/useToday";
+import { useTranslation } from "../../hooks/useTranslation";
 import { type FormParams, useStackNavigation } from "../../navigation/routes";
 import { useConfirmDelete } from "../form/useConfirmDelete";
 import { type Form, useForm } from "../form/useForm";

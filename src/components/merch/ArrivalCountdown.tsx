@@ -1,10 +1,9 @@
 import type { ReactElement } from "react";
 
-import { useTranslation } from "react-i18next";
-
 import type { MerchItem } from "../../domain/merch/merchItem";
 import { useReferenceData } from "../../hooks/useReferenceData";
 import { useToday } from "../../hooks/useToday";
+import { useTranslation } from "../../hooks/useTranslation";
 import { Badge } from "../common/Badge";
 import { Countdown } from "../common/Countdown";
 

@@ -1,7 +1,5 @@
 import type { ReactElement } from "react";
 
-import { useTranslation } from "react-i18next";
-
 import type { Draft, DraftTarget } from "../../domain/draft/draft";
 import {
   type BulkMerchFormValues,
@@ -11,6 +9,7 @@ import {
 } from "../../domain/merch/merchForm";
 import { useAddMerchItems, useBulkMerchFormSource } from "../../hooks/merch";
 import { useReferenceData } from "../../hooks/useReferenceData";
+import { useTranslation } from "../../hooks/useTranslation";
 import {
   type FormParams,
   type StackScreenProps,
@@ -53,7 +52,7 @@ function BulkMerchForm({
       title={t("merch.bulkTitle")}
       form={form}
       saveLabel={count > 0 ? t("merch.bulkSave", { count }) : undefined}
-      isSaveDisabled={photoImport.progress !== null}
+      photoImport={photoImport}
     >
       <PhotoGridField
         {...form.getFieldProps("photoPaths")}

@@ -1,11 +1,10 @@
 import type { ReactElement } from "react";
 
-import { useTranslation } from "react-i18next";
-
 import { MERCH_CATEGORY_ID, selectActiveCategoryId } from "../../domain/category/category";
 import type { MerchCommonValues } from "../../domain/merch/merchForm";
 import { MERCH_STATUSES, MERCH_TYPES, type MerchItem } from "../../domain/merch/merchItem";
 import { useReferenceData } from "../../hooks/useReferenceData";
+import { useTranslation } from "../../hooks/useTranslation";
 import type { FormParams } from "../../navigation/routes";
 import { Card } from "../common/Card";
 import { Columns } from "../common/Columns";

@@ -1,6 +1,5 @@
 import type { ReactElement } from "react";
 
-import { useTranslation } from "react-i18next";
 import { ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
@@ -9,6 +8,7 @@ import { useMerchDetail } from "../../hooks/merch";
 import { useFormatters } from "../../hooks/useFormatters";
 import { useReferenceData } from "../../hooks/useReferenceData";
 import { useScreenSize } from "../../hooks/useScreenSize";
+import { useTranslation } from "../../hooks/useTranslation";
 import { joinDetails } from "../../i18n/joinDetails";
 import type { StackScreenProps } from "../../navigation/routes";
 import { ThemeScope } from "../../theme/ThemeScope";

@@ -2,13 +2,13 @@ import { type ReactElement, useState } from "react";
 
 import ChevronDownIcon from "lucide-react-native/icons/chevron-down";
 import LayoutGridIcon from "lucide-react-native/icons/layout-grid";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import type { MerchFilter } from "../../domain/merch/merchFilter";
 import { MERCH_STATUSES, MERCH_TYPES, type MerchType } from "../../domain/merch/merchItem";
 import { useMerchTotals } from "../../hooks/merch";
 import { useFormatters } from "../../hooks/useFormatters";
+import { useTranslation } from "../../hooks/useTranslation";
 import { Chip, ChipScroller } from "../common/Chip";
 import { MenuSheet } from "../common/MenuSheet";
 import { MERCH_ICONS } from "../common/recordIcons";

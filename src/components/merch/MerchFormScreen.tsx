@@ -1,13 +1,13 @@
 import type { ReactElement } from "react";
 
 import LayersIcon from "lucide-react-native/icons/layers";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { parseQuantity } from "../../domain/merch/merchForm";
 import type { MerchItem } from "../../domain/merch/merchItem";
 import { useMerchFormSource } from "../../hooks/merch";
 import type { FormSource } from "../../hooks/useFormSource";
+import { useTranslation } from "../../hooks/useTranslation";
 import {
   type FormParams,
   type StackScreenProps,
@@ -40,7 +40,7 @@ function MerchForm({
     <FormScreen
       title={t(record ? "merch.editTitle" : "merch.newTitle")}
       form={form}
-      isSaveDisabled={photoImport.progress !== null}
+      photoImport={photoImport}
     >
       <SinglePhotoField
         {...getFieldProps("photoPath")}

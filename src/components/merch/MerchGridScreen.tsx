@@ -3,12 +3,14 @@ import { type ReactElement, useState } from "react";
 import ArrowUpDownIcon from "lucide-react-native/icons/arrow-up-down";
 import SearchIcon from "lucide-react-native/icons/search";
 import SearchXIcon from "lucide-react-native/icons/search-x";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
+import { ALL_IDOLS } from "../../domain/idol/idolFilter";
 import { EMPTY_MERCH_FILTER, MERCH_SORT_ORDERS } from "../../domain/merch/merchFilter";
 import type { MerchItem } from "../../domain/merch/merchItem";
+import { useHasRecords } from "../../hooks/idols";
 import { useScreenSize } from "../../hooks/useScreenSize";
+import { useTranslation } from "../../hooks/useTranslation";
 import { getFilteredFormParams, useStackNavigation } from "../../navigation/routes";
 import { AddButton } from "../common/AddButton";
 import { NoMatches } from "../common/EmptyState";
@@ -29,7 +31,11 @@ export function MerchGridScreen(): ReactElement {
   const { width, fontScale } = useScreenSize();
   const [isSearchOpen, setIsSearchOpen] = useState(false);
   const [isSortSheetOpen, setIsSortSheetOpen] = useState(false);
-  const isFirstUse = merchItems.items?.length === 0 && !isFiltered;
+  const isFirstUse = useHasRecords("merchItems", ALL_IDOLS) === false;
+
+  const noMatches = isFiltered ? (
+    <NoMatches onClear={() => changeFilter(EMPTY_MERCH_FILTER)} />
+  ) : null;
 
   function toggleSearch(): void {
     setIsSearchOpen(!isSearchOpen);
@@ -73,13 +79,7 @@ export function MerchGridScreen(): ReactElement {
         keyExtractor={(item) => item.id}
         renderItem={renderTile}
         contentContainerStyle={{ paddingHorizontal: 11 }}
-        ListEmptyComponent={
-          isFiltered ? (
-            <NoMatches onClear={() => changeFilter(EMPTY_MERCH_FILTER)} />
-          ) : (
-            <FirstRecordState kind="merch" />
-          )
-        }
+        ListEmptyComponent={isFirstUse ? <FirstRecordState kind="merch" /> : noMatches}
       />
       <AddButton
         label={t("records.add.merch")}

@@ -1,11 +1,11 @@
 import type { ReactNode } from "react";
 
 import TruckIcon from "lucide-react-native/icons/truck";
-import { useTranslation } from "react-i18next";
 
 import { canHaveExpense } from "../../domain/merch/linkedExpense";
 import { useFormatters } from "../../hooks/useFormatters";
 import { useReferenceData } from "../../hooks/useReferenceData";
+import { useTranslation } from "../../hooks/useTranslation";
 import { joinDetails } from "../../i18n/joinDetails";
 import { useStackNavigation } from "../../navigation/routes";
 import type { MerchDetail } from "../../queries/recordDetails";

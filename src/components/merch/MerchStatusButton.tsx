@@ -1,13 +1,13 @@
 import type { ReactElement } from "react";
 
 import PackageCheckIcon from "lucide-react-native/icons/package-check";
-import { useTranslation } from "react-i18next";
 
 import { MERCH_CATEGORY_ID } from "../../domain/category/category";
 import type { MerchItem } from "../../domain/merch/merchItem";
 import { useMarkMerchItemOwned } from "../../hooks/merch";
 import { useGuardedTask } from "../../hooks/useGuardedTask";
 import { useServices } from "../../hooks/useServices";
+import { useTranslation } from "../../hooks/useTranslation";
 import { type StackRoutes, useStackNavigation } from "../../navigation/routes";
 import { Button } from "../common/Button";
 import { RECORD_ICONS } from "../common/recordIcons";

@@ -1,18 +1,19 @@
 import type { ReactElement } from "react";
+import { memo } from "react";
 
-import { useTranslation } from "react-i18next";
 import { Pressable, View } from "react-native";
 
-import { getDayDifference } from "../../domain/date/localDate";
 import type { MerchItem } from "../../domain/merch/merchItem";
 import { useFormatters } from "../../hooks/useFormatters";
 import { useToday } from "../../hooks/useToday";
+import { useTranslation } from "../../hooks/useTranslation";
+import { formatCountdown } from "../../i18n/formatCountdown";
 import { useStackNavigation } from "../../navigation/routes";
 import { Badge } from "../common/Badge";
 import { Text } from "../common/Text";
 import { formatQuantity, MerchPicture } from "./MerchPicture";
 
-export function MerchTile({ item }: { item: MerchItem }): ReactElement {
+export const MerchTile = memo(function MerchTile({ item }: { item: MerchItem }): ReactElement {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
   const { formatMoney } = useFormatters();
@@ -20,8 +21,8 @@ export function MerchTile({ item }: { item: MerchItem }): ReactElement {
   const quantity = formatQuantity(item);
   const status = item.status === "owned" ? null : t(`merch.statuses.${item.status}`);
   const price = item.price === null ? null : formatMoney(item.price);
-  const dayCount = item.expectedDate === null ? -1 : getDayDifference(item.expectedDate, today);
-  const countdown = dayCount === 0 ? t("common.today") : `D-${dayCount}`;
+  const countdown =
+    item.expectedDate && (formatCountdown(t, item.expectedDate, today) ?? t("merch.late"));
 
   return (
     <Pressable
@@ -45,10 +46,10 @@ export function MerchTile({ item }: { item: MerchItem }): ReactElement {
           {status !== null && <Badge variant="onPhoto" label={status} />}
         </View>
         <View className="flex-row gap-1">
-          {dayCount >= 0 && <Badge variant="onPhoto" label={countdown} />}
+          {countdown !== null && <Badge variant="onPhoto" label={countdown} />}
           {quantity !== null && <Badge variant="onPhoto" label={quantity} />}
         </View>
       </View>
     </Pressable>
   );
-}
+});

@@ -1,8 +1,7 @@
 import { type ReactNode, useDeferredValue } from "react";
 
-import { useTranslation } from "react-i18next";
-
 import { useSimilarMerchItems } from "../../hooks/merch";
+import { useTranslation } from "../../hooks/useTranslation";
 import { CardList } from "../common/Card";
 import { Field } from "../form/Field";
 import { MerchRow } from "./MerchRow";

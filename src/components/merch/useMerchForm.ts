@@ -1,5 +1,3 @@
-import { useTranslation } from "react-i18next";
-
 import type { DraftTarget } from "../../domain/draft/draft";
 import {
   getLinkedExpenseQuestion,
@@ -15,6 +13,7 @@ import { useDeleteMerchItem, useSaveMerchItem } from "../../hooks/merch";
 import type { FormSource } from "../../hooks/useFormSource";
 import { useReferenceData } from "../../hooks/useReferenceData";
 import { useServices } from "../../hooks/useServices";
+import { useTranslation } from "../../hooks/useTranslation";
 import { type FormParams, useStackNavigation } from "../../navigation/routes";
 import { getAmountText } from "../form/AmountField";
 import { useConfirmDelete } from "../form/useConfirmDelete";

@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
 
 import LayersIcon from "lucide-react-native/icons/layers";
-import { useTranslation } from "react-i18next";
 
+import { useTranslation } from "../../hooks/useTranslation";
 import { type FormParams, RECORD_FORM_ROUTES, useStackNavigation } from "../../navigation/routes";
 import { MenuSheet } from "../common/MenuSheet";
 import { RECORD_ICONS } from "../common/recordIcons";

@@ -1,7 +1,6 @@
 import type { ReactElement } from "react";
 
-import { useTranslation } from "react-i18next";
-
+import { useTranslation } from "../../hooks/useTranslation";
 import { type FormParams, RECORD_FORM_ROUTES, useStackNavigation } from "../../navigation/routes";
 import type { RecordKind } from "../../queries/records";
 import { EmptyPrompt } from "../common/EmptyPrompt";

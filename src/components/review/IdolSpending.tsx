@@ -1,9 +1,9 @@
 import type { ReactElement } from "react";
 
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { useReferenceData } from "../../hooks/useReferenceData";
+import { useTranslation } from "../../hooks/useTranslation";
 import type { YearReview } from "../../queries/yearReview";
 import { usePalette } from "../../theme/ThemeScope";
 import { CardList } from "../common/Card";

@@ -1,11 +1,11 @@
 import { type ReactElement, useState } from "react";
 
-import { useTranslation } from "react-i18next";
 import { Pressable, View } from "react-native";
 
 import { getMonthNumber, type LocalMonth } from "../../domain/date/localDate";
 import type { MonthTotal } from "../../domain/expense/statistics";
 import { useFormatters } from "../../hooks/useFormatters";
+import { useTranslation } from "../../hooks/useTranslation";
 import { joinDetails } from "../../i18n/joinDetails";
 import type { YearReview } from "../../queries/yearReview";
 import { mixColors } from "../../theme/palette";

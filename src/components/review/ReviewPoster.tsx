@@ -2,10 +2,11 @@ import type { ComponentProps, ReactElement, Ref } from "react";
 
 import { LinearGradient } from "expo-linear-gradient";
 import SparkleIcon from "lucide-react-native/icons/sparkle";
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
+import { sampleEvenly } from "../../domain/photo/sampleEvenly";
 import { useFormatters } from "../../hooks/useFormatters";
+import { useTranslation } from "../../hooks/useTranslation";
 import type { YearReview } from "../../queries/yearReview";
 import { usePalette } from "../../theme/ThemeScope";
 import { Icon } from "../common/Icon";
@@ -51,7 +52,7 @@ export function ReviewPoster({ review, showsAmounts, ref }: ReviewPosterProps): 
       </View>
       {review.photoPaths.length > 0 && (
         <View className="my-3 flex-1 flex-row gap-1.5">
-          {review.photoPaths.slice(0, POSTER_PHOTO_COUNT).map((path) => (
+          {sampleEvenly(review.photoPaths, POSTER_PHOTO_COUNT).map((path) => (
             <View key={path} className="flex-1 overflow-hidden rounded-input">
               <PhotoImage path={path} />
             </View>

@@ -1,11 +1,11 @@
 import { type ReactElement, useRef, useState } from "react";
 
 import ShareIcon from "lucide-react-native/icons/share";
-import { useTranslation } from "react-i18next";
 import type { View } from "react-native";
 
 import { useShareYearReviewImage } from "../../hooks/expenses";
 import { useGuardedTask } from "../../hooks/useGuardedTask";
+import { useTranslation } from "../../hooks/useTranslation";
 import type { YearReview } from "../../queries/yearReview";
 import { Button } from "../common/Button";
 import { Card } from "../common/Card";

@@ -1,9 +1,9 @@
 import type { ReactNode } from "react";
 
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { useScreenSize } from "../../hooks/useScreenSize";
+import { useTranslation } from "../../hooks/useTranslation";
 import type { YearReview } from "../../queries/yearReview";
 import { Text } from "../common/Text";
 import { getBannerTone, IdolBanner } from "../idols/IdolBanner";

@@ -1,8 +1,8 @@
 import { type ReactElement, useState } from "react";
 
-import { useTranslation } from "react-i18next";
 import { Pressable, View } from "react-native";
 
+import { useTranslation } from "../../hooks/useTranslation";
 import { PhotoImage } from "../common/PhotoImage";
 import { PhotoViewer } from "../common/PhotoViewer";
 

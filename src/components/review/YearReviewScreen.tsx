@@ -2,7 +2,6 @@ import { type ReactElement, useState } from "react";
 
 import ShareIcon from "lucide-react-native/icons/share";
 import SparklesIcon from "lucide-react-native/icons/sparkles";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { MIN_YEAR } from "../../domain/date/localDate";
@@ -10,6 +9,7 @@ import { ALL_IDOLS } from "../../domain/idol/idolFilter";
 import { useYearReview } from "../../hooks/expenses";
 import { useIdolFilter } from "../../hooks/useIdolFilter";
 import { useReferenceData } from "../../hooks/useReferenceData";
+import { useTranslation } from "../../hooks/useTranslation";
 import type { StackScreenProps } from "../../navigation/routes";
 import type { YearReview } from "../../queries/yearReview";
 import { ThemeScope } from "../../theme/ThemeScope";

@@ -1,9 +1,8 @@
-import { useTranslation } from "react-i18next";
-
 import type { Idol } from "../../domain/idol/idol";
 import { UNASSIGNED } from "../../domain/idol/idolFilter";
 import { formatInteger } from "../../domain/money/money";
 import { useReferenceData } from "../../hooks/useReferenceData";
+import { useTranslation } from "../../hooks/useTranslation";
 import type { YearReview } from "../../queries/yearReview";
 import type { Statistic } from "../common/StatisticsCard";
 

@@ -4,13 +4,13 @@ import { useNavigation } from "@react-navigation/native";
 import { useQueryErrorResetBoundary } from "@tanstack/react-query";
 import CloudAlertIcon from "lucide-react-native/icons/cloud-alert";
 import { ErrorBoundary, type FallbackProps } from "react-error-boundary";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { AppError, isStorageFullError } from "../../domain/errors";
 import { resolveLanguage } from "../../domain/settings/settings";
-import { LanguageContext, useAppliedLanguage } from "../../hooks/useLanguage";
+import { LanguageContext } from "../../hooks/useLanguage";
 import { useSystemScheme } from "../../hooks/useSystemScheme";
+import { useTranslation } from "../../hooks/useTranslation";
 import { describeError } from "../../i18n/describeError";
 import type { DeviceServices } from "../../platform/deviceServices";
 import { ThemeScope } from "../../theme/ThemeScope";
@@ -40,7 +40,6 @@ function AppErrorScreen({
   ...props
 }: FallbackProps & { device: DeviceServices }): ReactElement {
   const language = resolveLanguage("system", device.getLanguageCodes());
-  useAppliedLanguage(language);
   useEffect(() => device.hideSplashScreen(), [device]);
   return (
     <LanguageContext value={language}>

@@ -3,7 +3,7 @@ import { type ReactElement, type ReactNode, useEffect } from "react";
 import { StatusBar } from "expo-status-bar";
 
 import { resolveLanguage } from "../../domain/settings/settings";
-import { LanguageContext, useAppliedLanguage } from "../../hooks/useLanguage";
+import { LanguageContext } from "../../hooks/useLanguage";
 import {
   type IndexedReferenceData,
   ReferenceDataContext,
@@ -12,6 +12,7 @@ import {
 import { useServices } from "../../hooks/useServices";
 import { useSystemScheme } from "../../hooks/useSystemScheme";
 import { TodayContext, useCurrentDate } from "../../hooks/useToday";
+import { i18n } from "../../i18n/i18n";
 import { ThemeScope } from "../../theme/ThemeScope";
 
 /** Provides the reference data, the date, the language and the theme, once they are known. */
@@ -33,8 +34,14 @@ function LoadedSettingsProvider({
   const { appearance, themeColor } = data.settings;
   const language = resolveLanguage(data.settings.language, getLanguageCodes());
   const scheme = appearance === "system" ? systemScheme : appearance;
-  useAppliedLanguage(language);
-  useEffect(() => setAppearance(appearance), [setAppearance, appearance]);
+  useEffect(() => {
+    // Code outside React, such as Android's notification channel, translates with this language.
+    i18n.changeLanguage(language);
+  }, [language]);
+  useEffect(
+    () => setAppearance(appearance, scheme === "dark"),
+    [setAppearance, appearance, scheme],
+  );
 
   return (
     <ReferenceDataContext value={data}>

@@ -1,9 +1,8 @@
 import type { ReactElement } from "react";
 
-import { useTranslation } from "react-i18next";
-
 import { ALL_IDOLS } from "../../domain/idol/idolFilter";
 import { useRecords } from "../../hooks/records";
+import { useTranslation } from "../../hooks/useTranslation";
 import { joinDetails } from "../../i18n/joinDetails";
 import type { StackScreenProps } from "../../navigation/routes";
 import { NoMatches } from "../common/EmptyState";

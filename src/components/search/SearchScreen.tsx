@@ -1,10 +1,10 @@
 import { memo, type ReactElement, useCallback, useDeferredValue, useState } from "react";
 
 import SearchIcon from "lucide-react-native/icons/search";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { useSearchResults } from "../../hooks/records";
+import { useTranslation } from "../../hooks/useTranslation";
 import { useStackNavigation } from "../../navigation/routes";
 import { CardList } from "../common/Card";
 import { EmptyState, NoMatches } from "../common/EmptyState";

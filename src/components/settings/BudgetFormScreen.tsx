@@ -1,12 +1,12 @@
 import type { ReactElement } from "react";
 
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { z } from "zod";
 
 import { createOptionalAmountTextSchema } from "../../domain/money/parseAmount";
 import { useSaveMonthlyBudget } from "../../hooks/settings";
 import { useReferenceData } from "../../hooks/useReferenceData";
+import { useTranslation } from "../../hooks/useTranslation";
 import type { StackScreenProps } from "../../navigation/routes";
 import { getAmountText, LeadingAmountField } from "../form/AmountField";
 import { FormScreen } from "../form/FormScreen";

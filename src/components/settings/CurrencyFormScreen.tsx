@@ -1,12 +1,12 @@
 import type { ReactElement } from "react";
 
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { type Currency, DECIMAL_COUNTS, formatMoney } from "../../domain/money/money";
 import { currencySchema } from "../../domain/settings/settings";
 import { useSaveCurrency } from "../../hooks/settings";
 import { useReferenceData } from "../../hooks/useReferenceData";
+import { useTranslation } from "../../hooks/useTranslation";
 import type { StackScreenProps } from "../../navigation/routes";
 import { Card } from "../common/Card";
 import { Chip, ChipWrap } from "../common/Chip";

@@ -7,7 +7,6 @@ import LanguagesIcon from "lucide-react-native/icons/languages";
 import PiggyBankIcon from "lucide-react-native/icons/piggy-bank";
 import SunMoonIcon from "lucide-react-native/icons/sun-moon";
 import TagsIcon from "lucide-react-native/icons/tags";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { APPEARANCES, LANGUAGE_SETTINGS } from "../../domain/settings/settings";
@@ -18,6 +17,7 @@ import { useGuardedTask } from "../../hooks/useGuardedTask";
 import { useNotificationPermission } from "../../hooks/useNotificationPermission";
 import { useReferenceData } from "../../hooks/useReferenceData";
 import { useServices } from "../../hooks/useServices";
+import { useTranslation } from "../../hooks/useTranslation";
 import { joinDetails } from "../../i18n/joinDetails";
 import { useStackNavigation } from "../../navigation/routes";
 import { BackupCard } from "../backup/BackupCard";

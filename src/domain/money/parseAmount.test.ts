@@ -63,6 +63,10 @@ it("accepts the configured symbol", () => {
   expect(parse("Rs. 450", 0, "Rs.")).toEqual({ amount: 450 });
 });
 
+it("does not read an abbreviation's dot as a decimal point", () => {
+  expect(parse("Rs.500", 2, "Rs")).toEqual({ amount: 50_000 });
+});
+
 it("reads back every amount as the app displays and edits it", () => {
   fc.assert(
     fc.property(

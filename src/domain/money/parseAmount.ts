@@ -29,6 +29,9 @@ function removeCurrencyMarks(input: string, symbol: string): string {
     .replaceAll("。", ".")
     .trim();
   const mark = symbol.normalize("NFKC");
+  // In "Rs.500" the dot ends the abbreviation.
+  if (/[a-z]$/i.test(mark) && text.startsWith(`${mark}.`))
+    return text.slice(mark.length + 1).trim();
   if (text.startsWith(mark)) return text.slice(mark.length).trim();
   if (text.endsWith(mark)) return text.slice(0, -mark.length).trim();
   return text.replace(CURRENCY_MARK_PATTERN, "").trim();

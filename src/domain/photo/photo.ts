@@ -1,6 +1,6 @@
 import { z } from "zod";
 
-export const PHOTO_LONG_EDGE = 1600;
+const PHOTO_LONG_EDGE = 1600;
 export const PHOTO_JPEG_QUALITY = 0.8;
 
 /** A file name relative to the photo directory. Names are never reused. */

@@ -11,7 +11,7 @@ import { OFFSET_DAY_COUNTS, type ReminderOffset } from "./reminderOffset";
 export const REMINDER_HOUR = 9;
 
 /** iOS keeps 64 pending notifications. */
-export const MAX_SCHEDULED_REMINDERS = 60;
+const MAX_SCHEDULED_REMINDERS = 60;
 
 export const reminderTargetSchema = z.object({
   kind: z.enum(["anniversary", "plan", "ticketResult", "ticketPayment", "preorder"]),

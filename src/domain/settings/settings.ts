@@ -5,7 +5,7 @@ import { amountSchema, type Currency } from "../money/money";
 import { createRequiredTextSchema } from "../text/text";
 import { timestampSchema } from "../validation";
 
-export const LANGUAGES = ["en", "ja"] as const;
+const LANGUAGES = ["en", "ja"] as const;
 export const LANGUAGE_SETTINGS = ["system", ...LANGUAGES] as const;
 export const APPEARANCES = ["system", "light", "dark"] as const;
 
@@ -50,7 +50,9 @@ export const DEFAULT_SETTINGS: StoredSettings = {
   backupReminderDismissedAt: null,
 };
 
-export function getCurrency(settings: StoredSettings): Currency {
+export function getCurrency(
+  settings: Pick<StoredSettings, "currencySymbol" | "currencyDecimals">,
+): Currency {
   return { symbol: settings.currencySymbol, decimals: settings.currencyDecimals };
 }
 

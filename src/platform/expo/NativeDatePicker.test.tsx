@@ -1,24 +1,20 @@
 import DateTimePicker, { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
 import { act, fireEvent, render, screen } from "@testing-library/react-native";
-import { I18nextProvider } from "react-i18next";
 import { Platform } from "react-native";
 
 import { setTimeZone, TIME_ZONES } from "../../../test/clock";
 import { toLocalDate } from "../../domain/date/localDate";
-import { i18n } from "../../i18n/i18n";
 import { NativeDatePicker } from "./NativeDatePicker";
 
 function renderPicker(onSelect = jest.fn()) {
   render(
-    <I18nextProvider i18n={i18n}>
-      <NativeDatePicker
-        title="Date"
-        value="2026-03-08"
-        maximumDate="2026-12-31"
-        onSelect={onSelect}
-        onCancel={jest.fn()}
-      />
-    </I18nextProvider>,
+    <NativeDatePicker
+      title="Date"
+      value="2026-03-08"
+      maximumDate="2026-12-31"
+      onSelect={onSelect}
+      onCancel={jest.fn()}
+    />,
   );
   return jest.mocked(Platform.OS === "android" ? DateTimePickerAndroid.open : DateTimePicker).mock
     .lastCall[0];

@@ -1,13 +1,13 @@
 import { type ReactElement, useEffect, useEffectEvent, useState } from "react";
 
 import DateTimePicker, { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
-import { useTranslation } from "react-i18next";
 import { Platform, View } from "react-native";
 
 import { Button } from "../../components/common/Button";
 import { Sheet } from "../../components/common/Sheet";
 import { MIN_DATE, toInstant, toLocalDate } from "../../domain/date/localDate";
 import { useLanguage } from "../../hooks/useLanguage";
+import { useTranslation } from "../../hooks/useTranslation";
 import { usePalette } from "../../theme/ThemeScope";
 import type { DatePickerProps } from "../deviceServices";
 

@@ -4,9 +4,10 @@ import { Directory, File, Paths } from "expo-file-system";
 import * as Haptics from "expo-haptics";
 import { openSettings } from "expo-linking";
 import { getLocales } from "expo-localization";
+import { NavigationBar } from "expo-navigation-bar";
 import { shareAsync } from "expo-sharing";
 import * as SplashScreen from "expo-splash-screen";
-import { Appearance } from "react-native";
+import { Appearance, Platform } from "react-native";
 import { captureRef } from "react-native-view-shot";
 
 import { version } from "../../../package.json";
@@ -68,8 +69,11 @@ export function createExpoDeviceServices(): DeviceServices {
     },
     openSystemSettings: openSettings,
     playHaptic,
-    setAppearance: (appearance) =>
-      Appearance.setColorScheme(appearance === "system" ? "unspecified" : appearance),
+    setAppearance(appearance, isDark) {
+      Appearance.setColorScheme(appearance === "system" ? "unspecified" : appearance);
+      // The style names the colour of the buttons.
+      if (Platform.OS === "android") NavigationBar.setStyle(isDark ? "light" : "dark");
+    },
     hideSplashScreen: SplashScreen.hide,
     appVersion: version,
     DatePicker: NativeDatePicker,
