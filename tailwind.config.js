@@ -17,8 +17,6 @@ module.exports = {
   presets: [require("nativewind/preset")],
   // The palette selects the appearance; this only stops NativeWind from following the system itself.
   darkMode: "class",
-  // Without this, the preview sets some fifty unused CSS variables on every element.
-  experimental: { optimizeUniversalDefaults: true },
   theme: {
     extend: {
       // ThemeScope sets these variables from the palette.

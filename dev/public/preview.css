@@ -1,5 +1,6 @@
 html {
   height: 100%;
+  overflow: hidden;
   color-scheme: light dark;
   background: light-dark(#d6d3d1, #292524);
 }

@@ -32,13 +32,13 @@ function CountRow({
       accessible
       role="group"
       aria-label={t("backup.countRow", { label, current, backup })}
-      className="min-h-10 flex-row items-center px-4 py-1"
+      className="min-h-10 flex-row flex-wrap content-center items-center justify-end gap-x-2 px-4 py-1"
     >
-      <Text className="flex-1">{label}</Text>
-      <Text tone="muted" isNumeric className="min-w-16 text-right">
+      <Text className="grow">{label}</Text>
+      <Text tone="muted" isNumeric className="text-right">
         {formatInteger(current)}
       </Text>
-      <Text weight="bold" isNumeric className="min-w-20 text-right">
+      <Text weight="bold" isNumeric className="min-w-16 text-right">
         {formatInteger(backup)}
       </Text>
     </View>
@@ -62,11 +62,11 @@ export function RestoreSummary({ staged, onCancel, onConfirm }: RestoreSummaryPr
         </Text>
       </View>
       <CardList>
-        <View aria-hidden className="flex-row justify-end px-4 py-2">
+        <View aria-hidden className="flex-row justify-end gap-2 px-4 py-2">
           <Text variant="small" tone="muted">
             {t("backup.nowColumn")}
           </Text>
-          <Text variant="small" weight="semibold" tone="muted" className="min-w-20 text-right">
+          <Text variant="small" weight="semibold" tone="muted" className="min-w-16 text-right">
             {t("backup.backupColumn")}
           </Text>
         </View>

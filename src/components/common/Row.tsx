@@ -35,20 +35,22 @@ export function Row({
     <>
       {leading}
       <View className="flex-1">
-        <Text weight={subtitle ? "semibold" : "medium"} numberOfLines={2}>
-          {title}
-        </Text>
+        <View className="flex-row flex-wrap items-center justify-between gap-x-3">
+          <Text weight={subtitle ? "semibold" : "medium"} numberOfLines={2} className="shrink">
+            {title}
+          </Text>
+          {value !== undefined && (
+            <Text variant="small" tone="muted">
+              {value}
+            </Text>
+          )}
+        </View>
         {subtitle ? (
           <Text variant="small" tone="muted" numberOfLines={3}>
             {subtitle}
           </Text>
         ) : null}
       </View>
-      {value !== undefined && (
-        <Text variant="small" tone="muted" className="max-w-[45%] text-right">
-          {value}
-        </Text>
-      )}
       {trailing}
       {isSelected && <Icon icon={CheckIcon} tone="accent" />}
       {hasChevron && <Icon icon={ChevronRightIcon} size={18} tone="muted" />}

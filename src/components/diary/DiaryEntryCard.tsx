@@ -43,7 +43,7 @@ export const DiaryEntryCard = memo(function DiaryEntryCard({
     >
       <Card>
         {photoPaths.length > 0 && (
-          <View className="h-[150px] flex-row gap-0.5">
+          <View aria-hidden className="h-[150px] flex-row gap-0.5">
             {photoPaths.slice(0, PREVIEW_PHOTO_COUNT).map((path) => (
               <View key={path} className="flex-1 bg-fill">
                 <PhotoImage path={path} />

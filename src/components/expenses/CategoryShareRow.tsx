@@ -41,13 +41,13 @@ export function CategoryShareRow({
       }
       disabled={!onPress}
       onPress={onPress}
-      className={`min-h-11 flex-row items-center gap-2 px-4 py-1 active:opacity-60 ${isSelected ? "bg-tint" : ""}`}
+      className={`min-h-11 flex-row flex-wrap content-center items-center justify-end gap-x-2 px-4 py-1 active:opacity-60 ${isSelected ? "bg-tint" : ""}`}
     >
-      <View
-        className="mr-1 size-2.5 rounded-full"
-        style={{ backgroundColor: category && getCategoryColor(category) }}
-      />
-      <View className="flex-1 flex-row items-baseline gap-1">
+      <View className="max-w-full grow flex-row items-center gap-1">
+        <View
+          className="mr-2 size-2.5 rounded-full"
+          style={{ backgroundColor: category && getCategoryColor(category) }}
+        />
         <Text weight="semibold" numberOfLines={1} className="shrink">
           {category?.name}
         </Text>
@@ -56,16 +56,18 @@ export function CategoryShareRow({
         </Text>
         {isSelected && <Icon icon={CheckIcon} size={14} tone="accent" />}
       </View>
-      <RowAmount amount={share.amount} />
-      <Text
-        variant="small"
-        tone={detailTone}
-        isNumeric
-        maxFontSizeMultiplier={1.4}
-        className="min-w-12 text-right"
-      >
-        {percent}
-      </Text>
+      <View className="flex-row items-center gap-2">
+        <RowAmount amount={share.amount} />
+        <Text
+          variant="small"
+          tone={detailTone}
+          isNumeric
+          maxFontSizeMultiplier={1.4}
+          className="min-w-12 text-right"
+        >
+          {percent}
+        </Text>
+      </View>
     </Pressable>
   );
 }

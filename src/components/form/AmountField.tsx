@@ -41,12 +41,12 @@ export function LeadingAmountField({
   const font = { fontFamily: FONT_FAMILIES.en.bold, fontSize: value.length > 7 ? 36 : 52 };
   return (
     <Field label={label} error={error} hint={hint} isCentered>
-      <View className="flex-row items-center justify-center overflow-hidden">
+      <View className="flex-row items-center justify-center pl-8">
         <Text variant="title" tone="muted" isNumeric>
           {currency.symbol}
         </Text>
-        <View className="h-[72px] shrink justify-center pl-1 pr-2">
-          {/* An input does not size itself to its text, so this invisible copy does. */}
+        <View className="h-[72px] shrink justify-center pl-1 pr-9">
+          {/* An input does not size itself to its text, so this invisible copy does, with room for a digit. */}
           <Text
             aria-hidden
             allowFontScaling={false}
@@ -64,7 +64,7 @@ export function LeadingAmountField({
             inputMode={getInputMode(currency)}
             placeholder="0"
             allowFontScaling={false}
-            className="absolute left-0 h-[72px] w-[320px] py-0 pl-1 pr-0"
+            className="absolute left-0 h-[72px] w-full py-0 pl-1 pr-0"
             style={font}
           />
         </View>

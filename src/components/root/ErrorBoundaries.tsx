@@ -2,7 +2,7 @@ import { type ReactElement, type ReactNode, useEffect } from "react";
 
 import { useNavigation } from "@react-navigation/native";
 import { useQueryErrorResetBoundary } from "@tanstack/react-query";
-import CloudAlertIcon from "lucide-react-native/icons/cloud-alert";
+import TriangleAlertIcon from "lucide-react-native/icons/triangle-alert";
 import { ErrorBoundary, type FallbackProps } from "react-error-boundary";
 import { View } from "react-native";
 
@@ -21,7 +21,7 @@ function ErrorState({ error, resetErrorBoundary }: FallbackProps): ReactElement 
   const { t } = useTranslation();
   return (
     <EmptyState
-      icon={CloudAlertIcon}
+      icon={TriangleAlertIcon}
       title={t("errors.loadTitle")}
       message={
         error instanceof AppError || isStorageFullError(error)
