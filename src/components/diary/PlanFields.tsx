@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from "react";
+import type { ReactElement } from "react";
 
 import { type DiaryEntryInput, TICKET_STATUSES } from "../../domain/diary/diaryEntry";
 import { getTicketDeadline } from "../../domain/diary/ticket";
@@ -8,17 +8,15 @@ import { ChipField } from "../form/ChoiceField";
 import { NotificationNotice, RemindedDateField, ReminderField } from "../form/ReminderField";
 import type { Form } from "../form/useForm";
 
-/** The ticket and reminder fields. A past entry without a ticket has no use for them. */
+/** The ticket fields and, for a date that has not passed, the reminder choices. */
 export function PlanFields({
   form: { values, getFieldProps },
 }: {
   form: Form<DiaryEntryInput>;
-}): ReactNode {
+}): ReactElement {
   const { t } = useTranslation();
   const today = useToday();
   const { ticketStatus } = values;
-  const [hadTicket] = useState(ticketStatus !== null);
-  if (values.date < today && ticketStatus === null && !hadTicket) return null;
   const takesReminders = values.date >= today && ticketStatus !== "lost";
   const hasReminders =
     (takesReminders && values.reminders.length > 0) || getTicketDeadline(values) !== null;
