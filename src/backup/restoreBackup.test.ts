@@ -25,7 +25,7 @@ import { saveDiaryEntry } from "../actions/diaryActions";
 import { saveIdol } from "../actions/idolActions";
 import { runLaunchMaintenance } from "../actions/runLaunchMaintenance";
 import { listCategories } from "../repositories/categoryRepository";
-import { commitRestore } from "./restoreBackup";
+import { commitRestore, endRestore } from "./restoreBackup";
 
 async function restoreOnNewDevice(bytes: Uint8Array) {
   const services = await createTestServices();
@@ -129,6 +129,17 @@ it("keeps the staged photos through a cleanup that runs before the confirmation"
   await commitRestore(services, staged);
 
   expect(await readUserData(services)).toEqual(await readUserData(source));
+});
+
+it("refuses to commit a restore whose staged photos were deleted", async () => {
+  const services = await createTestServices();
+  const staged = await stageBytes(
+    services,
+    await exportBytes(await createTestServices(createSmallSample())),
+  );
+  await endRestore(services);
+
+  await expect(commitRestore(services, staged)).rejects.toThrow("no longer staged");
 });
 
 it("keeps the old data when it is cancelled while writing rows", async () => {

@@ -77,6 +77,8 @@ export async function commitRestore(
   { data, exportedAt }: StagedRestore,
   options: TaskOptions = {},
 ): Promise<void> {
+  const lostPhoto = data.photos.find(({ path }) => !services.stagedPhotoPaths.has(path));
+  if (lostPhoto) throw new Error(`photo ${lostPhoto.path} is no longer staged`);
   try {
     await services.database.runTransaction(async (transaction) => {
       await writeSnapshot(transaction, data, createTask(options));

@@ -8,7 +8,7 @@ const GROUP_RESULT_COUNT = 4;
 
 export type SearchGroup = { kind: RecordKind; results: ListedRecord[]; hasMore: boolean };
 
-/** Returns the first results of each kind that has any. `listRecords` pages through the rest. */
+/** Returns the first results of each kind with a match. `listRecords` pages through the rest. */
 export async function searchRecords(
   executor: SqlExecutor,
   query: string,

@@ -109,8 +109,8 @@ export function useForm<Values extends Record<string, unknown>, Output>(
   const isExiting = pendingExit !== null;
   const exit = (navigate: FormExit): void => setPendingExit({ navigate });
 
-  const revalidate = useEffectEvent((changedValues: Values) => {
-    if (submitCount > 0) formik.validateForm(changedValues);
+  const revalidate = useEffectEvent((currentValues: Values) => {
+    if (submitCount > 0) formik.validateForm(currentValues);
   });
   useEffect(() => revalidate(values), [values]);
 
