@@ -1,4 +1,4 @@
-import { useMemo } from "react";
+import { useEffect, useMemo, useState } from "react";
 
 import { keepPreviousData, type QueryKey, useInfiniteQuery, useQuery } from "@tanstack/react-query";
 
@@ -38,7 +38,7 @@ export function usePagedQuery<Item>(
   loadPage: (executor: SqlExecutor, page: Page) => Promise<Item[]>,
 ): PagedItems<Item> {
   const { database } = useServices();
-  const { data, hasNextPage, fetchNextPage } = useInfiniteQuery({
+  const { data, hasNextPage, isFetching, fetchNextPage } = useInfiniteQuery({
     queryKey,
     queryFn: ({ pageParam }) => loadPage(database, { offset: pageParam, limit: PAGE_SIZE }),
     initialPageParam: 0,
@@ -46,11 +46,16 @@ export function usePagedQuery<Item>(
       lastPage.length === PAGE_SIZE ? lastOffset + PAGE_SIZE : undefined,
     placeholderData: keepPreviousData,
   });
-  return {
-    items: useMemo(() => data?.pages.flat(), [data]),
-    loadNextPage: () => {
-      // Cancelling a refresh would leave the earlier pages outdated.
-      if (hasNextPage) fetchNextPage({ cancelRefetch: false });
-    },
-  };
+  const items = useMemo(() => data?.pages.flat(), [data]);
+
+  // A list reports its end only once, and a refresh would drop a fetch started then. So the request
+  // is remembered until the list has grown.
+  const [endReachedAt, setEndReachedAt] = useState<string | null>(null);
+  const listEnd = JSON.stringify([queryKey, items?.length]);
+  const needsNextPage = endReachedAt === listEnd && hasNextPage && !isFetching;
+  useEffect(() => {
+    if (needsNextPage) fetchNextPage();
+  }, [needsNextPage, fetchNextPage]);
+
+  return { items, loadNextPage: () => setEndReachedAt(listEnd) };
 }

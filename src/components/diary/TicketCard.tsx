@@ -48,14 +48,27 @@ export function TicketCard({ detail }: { detail: DiaryEntryDetail }): ReactNode 
         {status === "applied" && (
           <View className="px-3.5 pb-3.5">
             <Columns>
-              <Button variant="secondary" label={t("ticket.markLost")} onPress={steps.markLost} />
-              <Button label={t("ticket.markWon")} onPress={steps.markWon} />
+              <Button
+                variant="secondary"
+                label={t("ticket.markLost")}
+                isDisabled={steps.isBusy}
+                onPress={steps.markLost}
+              />
+              <Button
+                label={t("ticket.markWon")}
+                isDisabled={steps.isBusy}
+                onPress={steps.markWon}
+              />
             </Columns>
           </View>
         )}
         {status === "won" && (
           <View className="gap-1 px-3.5 pb-1">
-            <Button label={t("ticket.markPaid")} onPress={steps.markPaid} />
+            <Button
+              label={t("ticket.markPaid")}
+              isDisabled={steps.isBusy}
+              onPress={steps.markPaid}
+            />
             <Button
               variant="text"
               label={t(deadline ? "ticket.changeDeadline" : "ticket.addDeadline")}

@@ -12,6 +12,7 @@ import { useStackNavigation } from "../../navigation/routes";
 import type { DiaryEntryDetail } from "../../queries/recordDetails";
 
 type TicketSteps = {
+  isBusy: boolean;
   markWon: () => void;
   markLost: () => void;
   /** Offers to record the linked Tickets expense. */
@@ -26,7 +27,7 @@ export function useTicketSteps({ entry, expenses }: DiaryEntryDetail): TicketSte
   const { t } = useTranslation();
   const navigation = useStackNavigation();
   const { showAlert, playHaptic } = useServices();
-  const { runTask } = useGuardedTask();
+  const { runTask, isRunning } = useGuardedTask();
   const { requestPermission } = useNotificationPermission();
   const updateTicket = useUpdateTicket();
   const [isDeadlinePickerOpen, setIsDeadlinePickerOpen] = useState(false);
@@ -54,6 +55,7 @@ export function useTicketSteps({ entry, expenses }: DiaryEntryDetail): TicketSte
   }
 
   return {
+    isBusy: isRunning,
     markWon: () =>
       runTask(async () => {
         await setStatus("won");
