@@ -247,7 +247,7 @@ it("loads the next page when the end is reached during a refresh", async () => {
   await openTab("Merch");
   const getGridProps = () => screen.UNSAFE_getAllByType(FlashList).at(-1).props;
   const loadedCount = getGridProps().data.length;
-  const resume = device.faults.pauseWhen((name) => name.includes("FROM merchItems"));
+  const resume = device.faults.pauseWhen((name) => name.includes("ORDER BY createdAt DESC"));
   await changeAppState("active");
 
   await act(async () => getGridProps().onEndReached());
