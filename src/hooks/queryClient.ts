@@ -11,8 +11,10 @@ export function createQueryClient(): QueryClient {
   });
 }
 
-/** Reads the visible queries again and drops the rest, so that no screen opens on outdated data. */
+/** Reads the visible queries again and empties the rest, so that no screen opens on outdated data. */
 export function refreshQueries(queryClient: QueryClient): Promise<void> {
-  queryClient.removeQueries({ type: "inactive" });
+  // A screen that has rendered but not yet subscribed counts as inactive. Removing its query would
+  // detach the screen from the cache, so the query is only emptied.
+  queryClient.resetQueries({ type: "inactive" });
   return queryClient.invalidateQueries();
 }

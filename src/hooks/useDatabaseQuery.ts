@@ -53,9 +53,10 @@ export function usePagedQuery<Item>(
   const [endReachedAt, setEndReachedAt] = useState<string | null>(null);
   const listEnd = JSON.stringify([queryKey, items?.length]);
   const needsNextPage = endReachedAt === listEnd && hasNextPage && !isFetching;
+  // This runs after every render, because a refresh can also cancel the fetch between two renders.
   useEffect(() => {
-    if (needsNextPage) fetchNextPage();
-  }, [needsNextPage, fetchNextPage]);
+    if (needsNextPage) fetchNextPage({ cancelRefetch: false });
+  });
 
   return { items, loadNextPage: () => setEndReachedAt(listEnd) };
 }
